@@ -1,0 +1,24 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, useTheme } from '../../theme';
+
+/** `tone` is accent, success, warning, danger or neutral. */
+const IconCircle = ({ icon, tone = 'accent', size = 40 }) => {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors[`${tone}Soft`] }]}
+    >
+      <Ionicons name={icon} size={size / 2} color={colors[tone]} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+});
+
+export default IconCircle;

@@ -1,0 +1,3 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import '../src/i18n';
