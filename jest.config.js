@@ -1,3 +1,6 @@
+// A zone far from New Zealand exposes code that formats job times in the phone's zone.
+process.env.TZ = 'America/Los_Angeles';
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
