@@ -67,7 +67,10 @@ import { createContext, useContext } from 'react';
  * }>} DateTimePicker Open while mounted. Values are `YYYY-MM-DD` or `HH:mm`.
  * @property {import('react').ComponentType<{ uri: string, onClose(): void }>} ImageViewer
  * @property {import('react').ComponentType<import('react-native').TextInputProps>} SheetTextInput
- * @property {import('react').ComponentType} [SignInAccessory] Rendered on the Welcome screen.
+ * @property {import('react').ComponentType<{
+ *   onRequestCode(email: string): Promise<void>,
+ *   onSignIn(email: string, code: string): Promise<void>,
+ * }>} [SignInAccessory] Rendered on the Welcome screen.
  */
 
 export const ServicesContext = createContext(null);

@@ -1,0 +1,7 @@
+export class FakeHaptics {
+  successCount = 0;
+
+  playSuccess = () => {
+    this.successCount += 1;
+  };
+}

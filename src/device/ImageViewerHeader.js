@@ -1,0 +1,46 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, sizes, spacing } from '../theme';
+import { getColors } from '../theme/colors';
+
+/** The viewer is dark in both colour schemes. */
+export const viewerColors = getColors('dark', null);
+
+const ImageViewerHeader = ({ onClose }) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('device.closeImage')}
+      onPress={onClose}
+      style={({ pressed }) => [
+        styles.closeButton,
+        { marginTop: insets.top + spacing.sm },
+        pressed && styles.pressed,
+      ]}
+    >
+      <Ionicons aria-hidden name="close" size={24} color={viewerColors.text} />
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  closeButton: {
+    alignSelf: 'flex-end',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginRight: spacing.lg,
+    borderRadius: radius.full,
+    backgroundColor: viewerColors.divider,
+  },
+  pressed: { opacity: 0.7 },
+});
+
+export default ImageViewerHeader;
