@@ -22,6 +22,7 @@ const baseColors = {
     neutral: '#566575',
     neutralSoft: '#F4F6F9',
     shadow: '#1B2B3A14',
+    backdrop: '#0F161E',
   },
   dark: {
     background: '#0F161E',
@@ -40,6 +41,7 @@ const baseColors = {
     neutral: '#A3B1BF',
     neutralSoft: '#0F161E',
     shadow: '#00000033',
+    backdrop: '#000000',
   },
 };
 

@@ -18,9 +18,11 @@ const extraBold = 'Figtree_800ExtraBold';
 export const typography = {
   display: { fontFamily: extraBold, fontSize: 40, lineHeight: 46, letterSpacing: -0.8 },
   title: { fontFamily: extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  numeral: { fontFamily: extraBold, fontSize: 22, lineHeight: 24 },
   heading: { fontFamily: bold, fontSize: 20, lineHeight: 26 },
   bodyStrong: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
+  labelStrong: { fontFamily: bold, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: semiBold, fontSize: 14, lineHeight: 20 },
   secondary: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
   badge: { fontFamily: bold, fontSize: 12, lineHeight: 16 },

@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, useTheme } from '../../theme';
+import Icon from './Icon';
 
 /** `tone` is accent, success, warning, danger or neutral. */
 const IconCircle = ({ icon, tone = 'accent', size = 40 }) => {
@@ -12,7 +12,7 @@ const IconCircle = ({ icon, tone = 'accent', size = 40 }) => {
       aria-hidden
       style={[styles.circle, { width: size, height: size, backgroundColor: colors[`${tone}Soft`] }]}
     >
-      <Ionicons name={icon} size={size / 2} color={colors[tone]} />
+      <Icon name={icon} size={size / 2} color={tone} />
     </View>
   );
 };

@@ -1,0 +1,28 @@
+import { Children } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../../theme';
+
+const MIN_COLUMN_WIDTH = 120;
+
+/** Equal columns of fields or buttons, which stack when large text leaves them too narrow. */
+const Columns = ({ children }) => {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  column: { flexGrow: 1, flexShrink: 1 },
+});
+
+export default Columns;

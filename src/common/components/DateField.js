@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { getZonedDate } from '../utils/dates';
+import { formatDate } from '../utils/formatters';
+import PickerField from './PickerField';
+
+const clampDate = (date, minimumDate, maximumDate) => {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+};
+
+/** `value`, `minimumDate` and `maximumDate` are `YYYY-MM-DD`. Other props are `PickerField`'s. */
+const DateField = ({ minimumDate, maximumDate, ...fieldProps }) => {
+  const { t } = useTranslation();
+  const today = getZonedDate(useCurrentTime());
+
+  return (
+    <PickerField
+      mode="date"
+      icon="calendar-outline"
+      placeholder={t('common.chooseDate')}
+      formatValue={formatDate}
+      defaultValue={clampDate(today, minimumDate, maximumDate)}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
+      {...fieldProps}
+    />
+  );
+};
+
+export default DateField;

@@ -1,0 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../theme';
+
+const Divider = () => {
+  const { colors } = useTheme();
+
+  return <View style={[styles.divider, { backgroundColor: colors.divider }]} />;
+};
+
+const styles = StyleSheet.create({
+  divider: { height: 1 },
+});
+
+export default Divider;

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import Text from './Text';
+
+/** Lays out a control with its label above, and its error (or else its hint) and counter below. */
+const FormField = ({ label, error, hint, counter, style, children }) => {
+  useAnnouncement(error);
+  const message = error || hint;
+
+  return (
+    <View style={[styles.field, style]}>
+      {label ? (
+        <Text variant="labelStrong" color="textMuted" style={styles.label}>
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {message || counter ? (
+        <View style={styles.footer}>
+          <Text
+            role={error ? 'alert' : undefined}
+            variant={error ? 'label' : 'secondary'}
+            color={error ? 'danger' : 'textMuted'}
+            style={styles.message}
+          >
+            {message}
+          </Text>
+          {counter ? (
+            <Text variant="secondary" color="textMuted">
+              {counter}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  label: { marginTop: spacing.xs },
+  footer: { flexDirection: 'row', gap: spacing.md, marginTop: -2 },
+  message: { flex: 1 },
+});
+
+export default FormField;

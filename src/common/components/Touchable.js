@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { opacity } from '../../theme';
+
+/** A `Pressable` with the app's pressed feedback. */
+const Touchable = ({ role = 'button', style, ...pressableProps }) => (
+  <Pressable
+    role={role}
+    style={({ pressed }) => [style, pressed && styles.pressed]}
+    {...pressableProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacity.pressed },
+});
+
+export default Touchable;
