@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useTheme } from '../../theme';
