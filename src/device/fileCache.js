@@ -1,0 +1,49 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
+
+// Where the Expo modules of the same names write their copies of picked files.
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+const sanitiseFileName = (fileName) => fileName.replace(/[/\\:*?"<>|#%[\]^]/g, '-');
+
+export const fileCache = {
+  /** On a status outside 2xx, `downloadFileAsync` rejects before it writes the file. */
+  downloadFile: async ({ url, token, fileName }) => {
+    // One directory per download, so that concurrent downloads can share a `fileName`.
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, randomUUID());
+    directory.create({ intermediates: true });
+
+    const file = new File(directory, sanitiseFileName(fileName));
+    await File.downloadFileAsync(url, file, { headers: { Authorization: `Bearer ${token}` } });
+    return file.uri;
+  },
+
+  openPdf: async (localUri) => {
+    if (Platform.OS === 'ios') {
+      await shareAsync(localUri, { UTI: 'com.adobe.pdf' });
+      return;
+    }
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: new File(localUri).contentUri,
+      type: 'application/pdf',
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  },
+
+  shareCsv: (localUri) =>
+    shareAsync(localUri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' }),
+
+  deleteFiles: async () => {
+    [DOWNLOAD_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]
+      .map((name) => new Directory(Paths.cache, name))
+      .filter((directory) => directory.exists)
+      .forEach((directory) => directory.delete());
+  },
+};

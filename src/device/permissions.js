@@ -1,0 +1,1 @@
+export const getDenialStatus = (permission) => (permission.canAskAgain ? 'denied' : 'blocked');
