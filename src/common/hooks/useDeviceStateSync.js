@@ -1,0 +1,18 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+/** Makes queries pause while offline, and refetch on reconnection and in the foreground. */
+export const useDeviceStateSync = (connectivity) => {
+  useEffect(
+    () => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
+    [connectivity],
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      focusManager.setFocused(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+};

@@ -1,0 +1,32 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useTheme } from '../theme';
+
+const createNavigationTheme = ({ colorScheme, colors }) => ({
+  ...DefaultTheme,
+  dark: colorScheme === 'dark',
+  colors: {
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.divider,
+    notification: colors.danger,
+  },
+});
+
+/** The themed navigation container. Sheets mount inside it, so they unmount with its screens. */
+const NavigationRoot = ({ children, ...containerProps }) => {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} {...containerProps}>
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+};
+
+export default NavigationRoot;
