@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { format } from 'node:util';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
@@ -17,9 +19,28 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// FlashList 2.0's set-up mocks measurement, which is needed, and also replaces FlashList with an
+// export that no longer exists, which `dontMock` reverts.
+require('@shopify/flash-list/jestSetup');
+jest.dontMock('@shopify/flash-list');
+
 setUpTests();
 
+const THURSDAY_MORNING_IN_AUCKLAND = new Date('2027-02-04T06:15:00+13:00');
+
+let consoleMessages;
+
 beforeEach(async () => {
+  jest.useFakeTimers({ now: THURSDAY_MORNING_IN_AUCKLAND });
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
+
+  consoleMessages = [];
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  expect(consoleMessages).toEqual([]);
 });

@@ -10,9 +10,11 @@ export const useDeviceStateSync = (connectivity) => {
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      focusManager.setFocused(appState === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      const isActive = appState === 'active';
+      focusManager.setFocused(isActive);
+      if (isActive) connectivity.refreshStatus();
+    });
     return () => subscription.remove();
-  }, []);
+  }, [connectivity]);
 };

@@ -1,0 +1,18 @@
+import { useMutation } from '@tanstack/react-query';
+import { useDispatch } from 'react-redux';
+
+import { startSession } from '../../../common/redux/sessionThunks';
+import { authApi } from '../api/authApi';
+
+export const useRequestCode = () =>
+  useMutation({ mutationFn: authApi.requestCode, meta: { showsErrorInline: true } });
+
+export const useSignIn = () => {
+  const dispatch = useDispatch();
+
+  return useMutation({
+    mutationFn: authApi.verifyCode,
+    onSuccess: (session) => dispatch(startSession(session)),
+    meta: { showsErrorInline: true },
+  });
+};
