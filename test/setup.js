@@ -37,7 +37,9 @@ beforeEach(async () => {
 
   consoleMessages = [];
   for (const level of ['error', 'warn']) {
-    jest.spyOn(console, level).mockImplementation((...args) => consoleMessages.push(format(...args)));
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...args) => consoleMessages.push(format(...args)));
   }
 });
 

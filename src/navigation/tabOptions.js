@@ -50,7 +50,10 @@ export const createTabOptions = ({ title, icon, badgeCount = 0 }) => ({
   ),
   ...(badgeCount > 0 && {
     tabBarBadge: badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount,
-    tabBarAccessibilityLabel: i18n.t('app.tabWithBadge', { title, badgeCount }),
+    tabBarAccessibilityLabel: i18n.t('common.labelWithUnreadCount', {
+      label: title,
+      count: badgeCount,
+    }),
   }),
 });
 

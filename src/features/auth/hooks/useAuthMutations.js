@@ -16,3 +16,5 @@ export const useSignIn = () => {
     meta: { showsErrorInline: true },
   });
 };
+
+export const isRateLimited = (mutation) => mutation.error?.retryAfterSeconds > 0;
