@@ -5,21 +5,19 @@ const APPLICATION_ID = IS_DEVELOPMENT ? 'nz.fantail.app.dev' : 'nz.fantail.app';
 
 const BRAND_COLOR = '#1769AA';
 const DARK_BRAND_COLOR = '#0E3F6B';
-const PICKER_COLOR = { light: BRAND_COLOR, dark: '#7DBDF2' };
 
 const CALENDAR_USAGE = 'Fantail adds your booked days to your calendar when you ask it to.';
 
 // Requested by the project template or by a library, for features that the app does not call.
 const UNUSED_ANDROID_PERMISSIONS = [
   'ACCESS_NOTIFICATION_POLICY',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
   'FOREGROUND_SERVICE',
-  'FOREGROUND_SERVICE_DATA_SYNC',
   'READ_EXTERNAL_STORAGE',
   'SCHEDULE_EXACT_ALARM',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
-  'USE_FULL_SCREEN_INTENT',
 ];
 
 module.exports = {
@@ -48,22 +46,11 @@ module.exports = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
+    ['./plugins/withAccentColor', { darkColor: '#7DBDF2' }],
     './plugins/withNotifee',
     [
       '@sentry/react-native/expo',
       { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
-    ],
-    [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: { colorAccent: PICKER_COLOR },
-          timePicker: {
-            headerBackground: { light: BRAND_COLOR, dark: DARK_BRAND_COLOR },
-            numbersSelectorColor: PICKER_COLOR,
-          },
-        },
-      },
     ],
     [
       'expo-calendar',

@@ -43,6 +43,7 @@ const FakeDateTimePicker = ({
 
 const inputStyle = {
   boxSizing: 'border-box',
+  outlineOffset: -2,
   width: '100%',
   minHeight: sizes.control,
   padding: spacing.lg,

@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Touchable from '../common/components/Touchable';
 import { radius, sizes, spacing } from '../theme';
 import { getColors } from '../theme/colors';
 
@@ -14,18 +15,13 @@ const ImageViewerHeader = ({ onClose }) => {
   const insets = useSafeAreaInsets();
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={t('device.closeImage')}
       onPress={onClose}
-      style={({ pressed }) => [
-        styles.closeButton,
-        { marginTop: insets.top + spacing.sm },
-        pressed && styles.pressed,
-      ]}
+      style={[styles.closeButton, { marginTop: insets.top + spacing.sm }]}
     >
       <Ionicons aria-hidden name="close" size={24} color={viewerColors.text} />
-    </Pressable>
+    </Touchable>
   );
 };
 
@@ -40,7 +36,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: viewerColors.divider,
   },
-  pressed: { opacity: 0.7 },
 });
 
 export default ImageViewerHeader;

@@ -2,23 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Button from '../common/components/Button';
+import ButtonRow from '../common/components/ButtonRow';
 import Text from '../common/components/Text';
-import { radius, sizes, spacing, useTheme } from '../theme';
-import { getColors } from '../theme/colors';
+import { radius, spacing, useTheme } from '../theme';
 
-const HeaderButton = ({ label, variant, onPress }) => (
-  <Pressable
-    role="button"
-    onPress={onPress}
-    style={({ pressed }) => [styles.headerButton, pressed && styles.pressed]}
-  >
-    <Text variant={variant} color="accent">
-      {label}
-    </Text>
-  </Pressable>
-);
-
-/** A native modal, so that it also opens above a bottom sheet. */
+/** A native modal, because a bottom sheet's drag gesture would compete with a picker's wheels. */
 const PickerModal = ({ title, onConfirm, onCancel, children }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -26,47 +15,43 @@ const PickerModal = ({ title, onConfirm, onCancel, children }) => {
 
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onCancel}>
-      <View style={styles.backdrop} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onCancel}
+        style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: colors.backdrop }]}
+      />
       <View
+        onAccessibilityEscape={onCancel}
         style={[
           styles.panel,
-          { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.lg },
+          { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, spacing.lg) },
         ]}
       >
-        <View style={styles.header}>
-          <HeaderButton label={t('device.cancel')} variant="body" onPress={onCancel} />
-          <Text role="heading" variant="bodyStrong" align="center" style={styles.title}>
-            {title}
-          </Text>
-          {onConfirm && (
-            <HeaderButton label={t('device.done')} variant="bodyStrong" onPress={onConfirm} />
-          )}
-        </View>
-        <ScrollView>{children}</ScrollView>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+        <ButtonRow
+          leading={<Button variant="secondary" label={t('device.cancel')} onPress={onCancel} />}
+        >
+          <Button label={t('device.done')} onPress={onConfirm} />
+        </ButtonRow>
       </View>
     </Modal>
   );
 };
 
 const styles = StyleSheet.create({
-  backdrop: {
-    position: 'absolute',
-    inset: 0,
-    opacity: 0.6,
-    backgroundColor: getColors('dark', null).background,
-  },
+  backdrop: { opacity: 0.5 },
   panel: {
     maxHeight: '90%',
     marginTop: 'auto',
-    gap: spacing.md,
-    padding: spacing.lg,
+    gap: spacing.lg,
+    padding: spacing.xl,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-  headerButton: { justifyContent: 'center', minHeight: sizes.touchTarget },
-  pressed: { opacity: 0.7 },
 });
 
 export default PickerModal;

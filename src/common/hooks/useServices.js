@@ -8,7 +8,8 @@ import { createContext, useContext } from 'react';
  */
 
 /**
- * Everything that an entry point hands to `App`.
+ * Everything that an entry point hands to `App`. A user's refusal resolves a status. A call rejects
+ * when the phone cannot do it: an undecodable image, no writable calendar, or no app for a link.
  *
  * @typedef {object} Services
  * @property {string} apiUrl

@@ -1,0 +1,118 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { fileCache } from './fileCache';
+
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-intent-launcher');
+jest.mock('expo-sharing');
+
+const downloadFile = (overrides) =>
+  fileCache.downloadFile({
+    url: 'https://api.example.com/files/1',
+    token: 'token-1',
+    fileName: 'ID.pdf',
+    ...overrides,
+  });
+
+const createCachedFile = (directoryName) => {
+  const file = new File(new Directory(Paths.cache, directoryName), 'file');
+  file.create({ intermediates: true });
+  return file;
+};
+
+describe('fileCache', () => {
+  it('sends the session token with a download', async () => {
+    const downloadSpy = jest.spyOn(File, 'downloadFileAsync');
+
+    await downloadFile({ token: 'token-2' });
+
+    expect(downloadSpy).toHaveBeenLastCalledWith(expect.any(String), expect.any(File), {
+      headers: { Authorization: 'Bearer token-2' },
+    });
+  });
+
+  it('stores a download in the cache directory', async () => {
+    const localUri = await downloadFile();
+
+    expect(localUri.startsWith(Paths.cache.uri)).toBe(true);
+    expect(new File(localUri).exists).toBe(true);
+  });
+
+  it('replaces path separators in a file name', async () => {
+    const localUri = await downloadFile({ fileName: '../Hours/Feb.csv' });
+
+    expect(new File(localUri).name).toBe('..-Hours-Feb.csv');
+  });
+
+  it('stores concurrent downloads of one file name separately', async () => {
+    const [firstUri, secondUri] = await Promise.all([downloadFile(), downloadFile()]);
+
+    expect(firstUri).not.toBe(secondUri);
+  });
+
+  it('rejects when the server refuses a download', async () => {
+    jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('status 404'));
+
+    await expect(downloadFile()).rejects.toThrow('status 404');
+  });
+
+  it('grants a viewer read access to a PDF on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const localUri = await downloadFile();
+
+    await fileCache.openPdf(localUri);
+
+    expect(startActivityAsync).toHaveBeenLastCalledWith('android.intent.action.VIEW', {
+      data: new File(localUri).contentUri,
+      type: 'application/pdf',
+      flags: 1,
+    });
+  });
+
+  it('offers a PDF to the apps that open it on iOS', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    await fileCache.openPdf('file:///cache/ID.pdf');
+
+    expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/ID.pdf', { UTI: 'com.adobe.pdf' });
+  });
+
+  it('shares a CSV file with its type', async () => {
+    await fileCache.shareCsv('file:///cache/hours.csv');
+
+    expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/hours.csv', {
+      mimeType: 'text/csv',
+      UTI: 'public.comma-separated-values-text',
+    });
+  });
+
+  it('deletes downloaded files', async () => {
+    const localUri = await downloadFile();
+
+    await fileCache.deleteFiles();
+
+    expect(new File(localUri).exists).toBe(false);
+  });
+
+  it.each(['DocumentPicker', 'ImageManipulator', 'ImagePicker'])(
+    'deletes the copies that %s made',
+    async (directoryName) => {
+      const file = createCachedFile(directoryName);
+
+      await fileCache.deleteFiles();
+
+      expect(file.exists).toBe(false);
+    },
+  );
+
+  it('keeps other libraries’ cached files', async () => {
+    const file = createCachedFile('sentry');
+
+    await fileCache.deleteFiles();
+
+    expect(file.exists).toBe(true);
+  });
+});
