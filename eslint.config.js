@@ -36,7 +36,7 @@ const SERVER_LAYERS = [
   'applications',
   'bookings',
   'verification',
-  'onboarding',
+  'profiles',
   'privacy',
   'realtime',
 ].map((moduleName) => [`server/src/${moduleName}`]);
