@@ -15,6 +15,7 @@ const ChipGroup = ({
   error,
   hint,
   chipStyle,
+  rowStyle,
 }) => {
   const isSelected = (option) =>
     isMultiple ? value.includes(option.value) : value === option.value;
@@ -29,7 +30,7 @@ const ChipGroup = ({
       <View
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={accessibilityLabel}
-        style={styles.chips}
+        style={[styles.chips, rowStyle]}
       >
         {options.map((option) => (
           <Chip

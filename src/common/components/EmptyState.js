@@ -17,7 +17,7 @@ const EmptyState = ({ icon, tone, title, message, action }) => (
         {message}
       </Text>
     ) : null}
-    {action ? <Button variant="secondary" {...action} /> : null}
+    {action ? <Button variant="secondary" style={styles.action} {...action} /> : null}
   </View>
 );
 
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.xxxl,
   },
+  action: { marginTop: spacing.sm },
 });
 
 export default EmptyState;

@@ -15,6 +15,7 @@ const IconButton = ({
   onPress,
   badgeCount = 0,
   isTinted = false,
+  color = isTinted ? 'accent' : 'text',
   isDisabled = false,
 }) => {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ const IconButton = ({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={24} color={isTinted ? 'accent' : 'text'} />
+      <Icon name={icon} size={24} color={color} />
       {hasBadge && (
         <View
           style={[styles.badge, { backgroundColor: colors.danger, borderColor: colors.background }]}

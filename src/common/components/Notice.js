@@ -16,9 +16,9 @@ const Notice = ({ tone = 'accent', icon = TONE_ICONS[tone], title, message, acti
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }, style]}>
-      <Icon name={icon} color={tone} />
       <View style={styles.body}>
-        <View accessible role={isAlert ? 'alert' : undefined}>
+        <Icon name={icon} color={tone} />
+        <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
           {title ? (
             <Text variant="labelStrong" color={tone}>
               {title}
@@ -30,15 +30,15 @@ const Notice = ({ tone = 'accent', icon = TONE_ICONS[tone], title, message, acti
             </Text>
           ) : null}
         </View>
-        {action ? (
-          <Button
-            size="compact"
-            variant={isAlert ? 'danger' : 'primary'}
-            style={styles.action}
-            {...action}
-          />
-        ) : null}
       </View>
+      {action ? (
+        <Button
+          size="compact"
+          variant={isAlert ? 'danger' : 'primary'}
+          style={styles.action}
+          {...action}
+        />
+      ) : null}
     </View>
   );
 };
@@ -46,13 +46,16 @@ const Notice = ({ tone = 'accent', icon = TONE_ICONS[tone], title, message, acti
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
-    gap: 10,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
   },
-  body: { flex: 1, gap: spacing.sm },
-  action: { alignSelf: 'flex-start' },
+  body: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: '65%', gap: 10 },
+  text: { flex: 1 },
+  action: { maxWidth: '100%', marginLeft: 'auto' },
 });
 
 export default Notice;

@@ -85,6 +85,7 @@ const PagedList = ({
       refreshControl={refreshControl}
       // Anchoring would insert a new first item above the viewport, where it is not seen.
       maintainVisibleContentPosition={{ disabled: true }}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -36,6 +36,7 @@ const Screen = ({ header, footer, children, isScrollable = true, onRefresh }) =>
             { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
           ]}
           bottomOffset={CARET_CLEARANCE + (footer ? footerHeight - footerInset : 0)}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
         >

@@ -22,7 +22,8 @@ const SearchField = ({ label, placeholder, value, onChangeText, ...fieldProps })
       trailing={
         value ? (
           <IconButton
-            icon="close"
+            icon="close-circle"
+            color="textMuted"
             label={t('common.actions.clearSearch')}
             onPress={() => onChangeText('')}
           />

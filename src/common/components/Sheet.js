@@ -32,7 +32,12 @@ const Sheet = ({ isOpen, onClose, title, children, footer }) => {
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
+            <IconButton
+              icon="close"
+              color="textMuted"
+              label={t('common.actions.close')}
+              onPress={onClose}
+            />
           </View>
           {children}
           {footer ? <View style={styles.footer}>{footer}</View> : null}

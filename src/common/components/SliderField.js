@@ -32,8 +32,9 @@ const SliderField = ({
         aria-valuemax={maximumValue}
         aria-valuenow={value}
         aria-valuetext={formatValue(value)}
-        // The native slider is not a View, so it does not translate `aria-label`.
+        // The native slider is not a View, so it does not translate the `aria-*` props.
         accessibilityLabel={label}
+        accessibilityValue={{ text: formatValue(value) }}
         value={value}
         onValueChange={onChange}
         minimumValue={minimumValue}

@@ -2,6 +2,9 @@ import { Text as NativeText } from 'react-native';
 
 import { typography, useTheme } from '../../theme';
 
+// As in the platforms' own type scales, the largest styles grow less than body text.
+const MAX_FONT_SCALES = { display: 1.5, title: 1.5 };
+
 /** `variant` is a key of `typography`, and `color` is a key of the theme's colours. */
 const Text = ({ variant = 'body', color = 'text', align, style, ...textProps }) => {
   const { colors } = useTheme();
@@ -9,6 +12,7 @@ const Text = ({ variant = 'body', color = 'text', align, style, ...textProps }) 
   return (
     <NativeText
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
     />
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { spacing, typography, useTheme } from '../../theme';
-import { useServices } from '../hooks/useServices';
 import FieldFrame from './FieldFrame';
 import FormField from './FormField';
+import SheetInput from './SheetInput';
 
 /**
  * A multiline field with `maxLength` shows a counter. `isInSheet` is required inside a `Sheet`,
@@ -30,9 +30,8 @@ const TextField = ({
 }) => {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
-  const { SheetTextInput } = useServices();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = isInSheet ? SheetTextInput : TextInput;
+  const Input = isInSheet ? SheetInput : TextInput;
   const counter =
     multiline && maxLength
       ? t('common.characterCount', { length: value?.length ?? 0, maxLength })

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { radius, spacing, useTheme } from '../../theme';
+import { radius, sizes, spacing, useTheme } from '../../theme';
 import { TONE_ICONS } from '../utils/toneIcons';
 import Icon from './Icon';
 import Text from './Text';
@@ -43,14 +43,15 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'stretch',
     gap: spacing.sm,
-    marginHorizontal: spacing.lg,
-    padding: 14,
+    // Leaves the header's back and trailing buttons uncovered.
+    marginHorizontal: sizes.control,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });
 
 export default ToastHost;

@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../theme';
 import { formatWeekday } from '../utils/formatters';
 import ChipGroup from './ChipGroup';
 
+// The narrowest window that fits seven touch targets. Below it, the weekend wraps.
+const MIN_SINGLE_ROW_WIDTH = 360;
 const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
   value: weekday,
   label: formatWeekday(weekday),
@@ -11,12 +13,23 @@ const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
 }));
 
 /** A `ChipGroup` whose `value` is an array of weekdays, where 1 is Monday and 7 is Sunday. */
-const WeekdayPicker = (chipGroupProps) => (
-  <ChipGroup isMultiple options={WEEKDAY_OPTIONS} chipStyle={styles.chip} {...chipGroupProps} />
-);
+const WeekdayPicker = (chipGroupProps) => {
+  const { width, fontScale } = useWindowDimensions();
+
+  return (
+    <ChipGroup
+      isMultiple
+      options={WEEKDAY_OPTIONS}
+      chipStyle={styles.chip}
+      rowStyle={width >= MIN_SINGLE_ROW_WIDTH * fontScale && styles.singleRow}
+      {...chipGroupProps}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   chip: { paddingHorizontal: spacing.xs },
+  singleRow: { justifyContent: 'space-between', columnGap: 0 },
 });
 
 export default WeekdayPicker;

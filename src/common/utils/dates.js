@@ -11,7 +11,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 const DEFAULT_TIME_ZONE = 'Pacific/Auckland';
 
-// Shifts the instant and reads it as UTC, so the device's time zone has no effect.
+// Shifts the instant and reads it as UTC, so the device's time zone has no effect. Only the offset
+// comes from Intl, because Hermes formats hours differently on each platform.
 const getZonedTimestamp = (instant, timeZone = DEFAULT_TIME_ZONE) =>
   addMinutes(instant, tzOffset(timeZone, new Date(instant))).toISOString();
 

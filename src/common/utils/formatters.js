@@ -21,6 +21,8 @@ const NATIONAL_PHONE_PATTERNS = [
   /^(02\d)(\d{3})(\d{3,4})$/,
   /^(0\d)(\d{3})(\d{4})$/,
 ];
+// A letter with its combining marks. Modifier letters, such as the Tongan ʻ, are not initials.
+const INITIAL_PATTERN = /[\p{Lu}\p{Ll}\p{Lo}]\p{M}*/u;
 
 const formatRange = (start, end) => i18n.t('common.dates.range', { start, end });
 
@@ -132,9 +134,9 @@ export const formatPhone = (phone) => {
   return pattern ? nationalNumber.replace(pattern, '$1 $2 $3') : nationalNumber;
 };
 
-/** The first letters of the first and last words, each with its combining marks. */
+/** "MP" for "Mere Te Paki" */
 export const formatInitials = (name) => {
-  const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}\p{M}*/u) ?? []);
+  const letters = name.split(/\s+/).flatMap((word) => word.match(INITIAL_PATTERN) ?? []);
   const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
 
   return initials.join('').toUpperCase();
