@@ -9,16 +9,19 @@ export const SESSION_TOKEN = 'session-token';
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-/** Starts the app's providers around `element`. With `user`, the device holds that user's session. */
+/** Leaves the device as an earlier sign-in by `user` would. */
+export const storeSession = async (services, user) => {
+  await services.tokenStore.setToken(SESSION_TOKEN);
+  await accountStorage.writeUserId(user.id);
+  apiMock.onGet('/me').reply(200, user);
+};
+
+/** Renders `element` inside the app's providers, signed out unless `user` is given. */
 export const renderWithProviders = async (
   element,
   { user, services = createFakeServices() } = {},
 ) => {
-  if (user) {
-    await services.tokenStore.setToken(SESSION_TOKEN);
-    await accountStorage.writeUserId(user.id);
-    apiMock.onGet('/me').reply(200, user);
-  }
+  if (user) await storeSession(services, user);
 
   services.hideSplashScreen.mockClear();
   render(<AppProviders services={services}>{element}</AppProviders>);

@@ -4,6 +4,7 @@ import { format } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import '../src/i18n';
@@ -25,6 +26,9 @@ require('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');
 
 setUpTests();
+
+// The preset reports version 1000, which sends React Navigation down a deprecated code path.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 const THURSDAY_MORNING_IN_AUCKLAND = new Date('2027-02-04T06:15:00+13:00');
 
