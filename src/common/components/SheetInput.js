@@ -3,25 +3,21 @@ import { useState } from 'react';
 import { useServices } from '../hooks/useServices';
 
 /**
- * The input of a `TextField` in a sheet. Props reach a sheet's content one commit late, which makes
- * a controlled input revert each keystroke and lose its caret, so typed text is also held here.
+ * The input of a `TextField` in a sheet. Props reach a sheet's content asynchronously, which makes
+ * a controlled input drop keystrokes, so typed text is displayed until `value` equals it.
  */
 const SheetInput = ({ value, onChangeText, ...inputProps }) => {
   const { SheetTextInput } = useServices();
-  const [text, setText] = useState(value);
-  const [previousValue, setPreviousValue] = useState(value);
+  const [pendingText, setPendingText] = useState(null);
 
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    setText(value);
-  }
+  if (pendingText !== null && pendingText === value) setPendingText(null);
 
-  const updateText = (typedText) => {
-    setText(typedText);
-    onChangeText(typedText);
+  const updateText = (text) => {
+    setPendingText(text);
+    onChangeText(text);
   };
 
-  return <SheetTextInput value={text} onChangeText={updateText} {...inputProps} />;
+  return <SheetTextInput value={pendingText ?? value} onChangeText={updateText} {...inputProps} />;
 };
 
 export default SheetInput;
