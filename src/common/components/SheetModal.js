@@ -1,11 +1,9 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, useTheme } from '../../theme';
-
-// Clears the tallest status bar. The safe area's top inset is 0 below the Offline banner.
-const TOP_INSET = 72;
 
 // The library's own background and handle are announced as sliders named "Bottom Sheet".
 const Background = ({ style }) => <View style={[style, styles.background]} />;
@@ -41,6 +39,7 @@ const Container = ({ children }) => (
 /** The base of `Sheet`: presented while mounted, and animated out after unmounting. */
 const SheetModal = ({ onClose, children }) => {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const requestClose = useEffectEvent(() => onClose());
   // `onDismiss` also fires after unmounting, when `onClose` could close a sheet opened since.
@@ -77,7 +76,7 @@ const SheetModal = ({ onClose, children }) => {
       ref={modalRef}
       onDismiss={() => setIsDismissed(true)}
       stackBehavior="push"
-      topInset={TOP_INSET}
+      topInset={insets.top + spacing.xxl}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       accessible={false}
