@@ -7,4 +7,5 @@ if (process.env.NODE_ENV === 'production') {
   parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 }
 
-module.exports = getSentryExpoConfig(__dirname);
+// Sentry's session replay for browsers cannot run on a phone, but is bundled by default.
+module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });

@@ -1,15 +1,12 @@
+import { viewDocument } from '@react-native-documents/viewer';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
 
 // Where the Expo modules of the same names write their copies of picked files.
 const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
-
-const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 const sanitiseFileName = (fileName) => fileName.replace(/[/\\:*?"<>|#%[\]^]/g, '-');
 
@@ -26,15 +23,7 @@ export const fileCache = {
   },
 
   openPdf: async (localUri) => {
-    if (Platform.OS === 'ios') {
-      await shareAsync(localUri, { UTI: 'com.adobe.pdf' });
-      return;
-    }
-    await startActivityAsync('android.intent.action.VIEW', {
-      data: new File(localUri).contentUri,
-      type: 'application/pdf',
-      flags: FLAG_GRANT_READ_URI_PERMISSION,
-    });
+    await viewDocument({ uri: localUri, mimeType: 'application/pdf' });
   },
 
   shareCsv: (localUri) =>

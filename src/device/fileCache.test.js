@@ -1,12 +1,11 @@
+import { viewDocument } from '@react-native-documents/viewer';
 import { Directory, File, Paths } from 'expo-file-system';
-import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import { fileCache } from './fileCache';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('expo-intent-launcher');
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }));
 jest.mock('expo-sharing');
 
 const downloadFile = (overrides) =>
@@ -59,25 +58,12 @@ describe('fileCache', () => {
     await expect(downloadFile()).rejects.toThrow('status 404');
   });
 
-  it('grants a viewer read access to a PDF on Android', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const localUri = await downloadFile();
+  it('opens a PDF in the system’s viewer', async () => {
+    const uri = 'file:///cache/ID.pdf';
 
-    await fileCache.openPdf(localUri);
+    await fileCache.openPdf(uri);
 
-    expect(startActivityAsync).toHaveBeenLastCalledWith('android.intent.action.VIEW', {
-      data: new File(localUri).contentUri,
-      type: 'application/pdf',
-      flags: 1,
-    });
-  });
-
-  it('offers a PDF to the apps that open it on iOS', async () => {
-    jest.replaceProperty(Platform, 'OS', 'ios');
-
-    await fileCache.openPdf('file:///cache/ID.pdf');
-
-    expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/ID.pdf', { UTI: 'com.adobe.pdf' });
+    expect(viewDocument).toHaveBeenCalledWith({ uri, mimeType: 'application/pdf' });
   });
 
   it('shares a CSV file with its type', async () => {

@@ -42,7 +42,7 @@ import { createContext, useContext } from 'react';
  *   openPdf(localUri: string): Promise<void>,
  *   shareCsv(localUri: string): Promise<void>,
  *   deleteFiles(): Promise<void>,
- * }} fileCache
+ * }} fileCache iOS takes a file's type from the extension of `fileName`, such as `.pdf` or `.csv`.
  * @property {{
  *   register(): Promise<string | null>,
  *   unregister(): Promise<void>,
