@@ -20,7 +20,7 @@ describe('OfflineLayout', () => {
   it('shows the banner while signed out', async () => {
     await renderOffline();
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Offline · we can’t reach Fantail');
+    expect(screen.getByRole('alert')).toHaveTextContent('Offline · can’t connect');
   });
 
   it('shows the New Zealand time at which the data was saved', async () => {
@@ -44,7 +44,7 @@ describe('OfflineLayout', () => {
     await renderOffline();
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Offline · we can’t reach Fantail',
+      'Offline · can’t connect',
     );
   });
 
