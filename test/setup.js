@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { format } from 'node:util';
 
+import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { Platform, ReactNativeVersion } from 'react-native';
@@ -30,9 +31,14 @@ setUpTests();
 // The preset reports version 1000, which sends React Navigation down a deprecated code path.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
 
+// The test renderer has no native handles, and a bottom sheet warns when its scroll view lacks one.
+jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+
 const THURSDAY_MORNING_IN_AUCKLAND = new Date('2027-02-04T06:15:00+13:00');
 
 let consoleMessages;
+
+beforeAll(() => Ionicons.loadFont());
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: THURSDAY_MORNING_IN_AUCKLAND });

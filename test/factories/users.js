@@ -1,16 +1,26 @@
 /** A user who has signed in and not yet chosen a role. */
 export const createUser = (overrides) => ({
   id: '00000000-0000-4000-8000-000000000001',
+  authId: '00000000-0000-4000-8000-000000000010',
   email: 'mere@example.com',
   role: null,
   status: 'pending',
   displayName: null,
   phone: null,
+  timeZone: 'Pacific/Auckland',
   verifierNote: null,
   notifyPush: true,
   notifyEmail: true,
+  notifyNewJobEmail: true,
+  createdAt: '2027-02-01T20:00:00.000Z',
+  submittedAt: null,
   teacher: null,
   admin: null,
+  checks: [],
+  policeVetRenewalDate: null,
+  isPoliceVetRenewalDue: false,
+  pendingChanges: null,
+  teamInvitations: [],
   ...overrides,
 });
 
@@ -46,6 +56,8 @@ export const createProviderAdmin = ({ organisation, ...overrides } = {}) =>
     phone: '+6495550123',
     admin: {
       jobTitle: 'Centre manager',
+      canEditOrganisation: true,
+      isLastVerifiedAdmin: false,
       organisation: {
         id: '00000000-0000-4000-8000-000000000100',
         name: 'Little Kōwhai Early Learning',
@@ -55,8 +67,8 @@ export const createProviderAdmin = ({ organisation, ...overrides } = {}) =>
         point: { lat: -36.86, lng: 174.74 },
         localityName: 'Grey Lynn',
         region: 'Auckland',
-        timeZone: 'Pacific/Auckland',
         status: 'verified',
+        arrivalInstructions: '',
         ...organisation,
       },
     },
