@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { SECTORS } from '../../common/enums.js';
+import { createLocationColumns } from './columns.js';
+import { createUserReference, files } from './users.js';
+
+export const sectorEnum = pgEnum('sector', SECTORS);
+
+export const teacherProfiles = pgTable(
+  'teacher_profiles',
+  {
+    userId: createUserReference().primaryKey(),
+    // A trigger copies this from users.status, so that matching needs no join.
+    isVerified: boolean().notNull().default(false),
+    qualified: boolean().notNull(),
+    radiusKm: integer().notNull(),
+    ...createLocationColumns(),
+    sectors: sectorEnum().array().notNull(),
+    availableDays: integer().array().notNull(),
+    registrationNo: text(),
+    photoId: uuid().references(() => files.id),
+  },
+  (table) => [
+    index('teacher_profiles_point_index')
+      .on(table.lat, table.lng)
+      .where(sql`is_verified`),
+    index('teacher_profiles_photo_index')
+      .on(table.photoId)
+      .where(sql`photo_id is not null`),
+  ],
+);
+
+export const availabilityOverrides = pgTable(
+  'availability_overrides',
+  {
+    teacherId: createUserReference().notNull(),
+    date: date().notNull(),
+    available: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.teacherId, table.date] }),
+    index('availability_overrides_date_index').on(table.date, table.available, table.teacherId),
+  ],
+);
