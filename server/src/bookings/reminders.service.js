@@ -1,0 +1,36 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+
+import { Clock } from '../common/clock.js';
+import { Database } from '../database/database.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+import { Queue } from '../tasks/queues.js';
+import { TasksService } from '../tasks/tasks.service.js';
+import { RemindersRepository } from './reminders.repository.js';
+
+@Injectable()
+@Dependencies(RemindersRepository, NotificationsService, TasksService, Database, Clock)
+export class RemindersService {
+  constructor(remindersRepository, notificationsService, tasksService, database, clock) {
+    this.remindersRepository = remindersRepository;
+    this.notificationsService = notificationsService;
+    this.database = database;
+    this.clock = clock;
+    tasksService.registerHandler(Queue.SEND_JOB_REMINDERS, () => this.sendReminders());
+  }
+
+  async sendReminders() {
+    const now = this.clock.getCurrentTime();
+    for (const { idempotencyKey, ...job } of await this.remindersRepository.listUnfilledJobs(now)) {
+      await this.database.runInTransaction(() =>
+        this.notificationsService.notifyAdmins(job, 'open_job_reminder', { idempotencyKey }),
+      );
+    }
+    for (const { teacherId, ...references } of await this.remindersRepository.listStartingBookings(
+      now,
+    )) {
+      await this.database.runInTransaction(() =>
+        this.notificationsService.notifyUsers([teacherId], 'booking_reminder', references),
+      );
+    }
+  }
+}

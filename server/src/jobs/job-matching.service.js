@@ -1,0 +1,120 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+
+import { Clock } from '../common/clock.js';
+import { Database } from '../database/database.js';
+import { MatchingRepository } from '../matching/matching.repository.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+import { OrganisationsService } from '../organisations/organisations.service.js';
+import { Queue } from '../tasks/queues.js';
+import { TasksService } from '../tasks/tasks.service.js';
+import { JobEventsService } from './job-events.service.js';
+import { isJobOpen } from './job-state.js';
+import { JobsRepository } from './jobs.repository.js';
+import { ShiftsRepository } from './shifts.repository.js';
+import { ShortlistRepository } from './shortlist.repository.js';
+
+const SHORTLIST_SIZE = 10;
+
+export const createCriteria = (organisation, { sector, qualifiedRequired }, shifts) => ({
+  organisationId: organisation.id,
+  point: { lat: organisation.lat, lng: organisation.lng },
+  sector,
+  qualifiedRequired,
+  shifts,
+});
+
+/** Applies matching to a stored job. */
+@Injectable()
+@Dependencies(
+  MatchingRepository,
+  JobsRepository,
+  ShiftsRepository,
+  ShortlistRepository,
+  OrganisationsService,
+  NotificationsService,
+  JobEventsService,
+  TasksService,
+  Database,
+  Clock,
+)
+export class JobMatchingService {
+  constructor(
+    matchingRepository,
+    jobsRepository,
+    shiftsRepository,
+    shortlistRepository,
+    organisationsService,
+    notificationsService,
+    jobEventsService,
+    tasksService,
+    database,
+    clock,
+  ) {
+    this.matchingRepository = matchingRepository;
+    this.jobsRepository = jobsRepository;
+    this.shiftsRepository = shiftsRepository;
+    this.shortlistRepository = shortlistRepository;
+    this.organisationsService = organisationsService;
+    this.notificationsService = notificationsService;
+    this.jobEventsService = jobEventsService;
+    this.tasksService = tasksService;
+    this.database = database;
+    this.clock = clock;
+    tasksService.registerHandler(Queue.ANNOUNCE_JOB, ({ jobId }) => this.announceJob(jobId));
+  }
+
+  /** Stores the shortlist of a locked, open job, and queues the notification of every match. */
+  async rebuildShortlist(job) {
+    const { matches, matchCount } = await this.matchingRepository.findBestMatches(
+      await this.#getCriteria(job),
+      this.clock.getCurrentTime(),
+      {
+        limit: SHORTLIST_SIZE,
+        excludedIds: await this.shortlistRepository.listExcludedTeacherIds(job.id),
+      },
+    );
+    await this.shortlistRepository.replaceEntries(job.id, matches);
+    await this.jobsRepository.updateJob(job.id, { matchCount });
+    await this.tasksService.enqueueTask(Queue.ANNOUNCE_JOB, { jobId: job.id });
+  }
+
+  /** Lists those of `teacherIds` who are eligible now, best first. */
+  async listMatchesAmong(job, teacherIds) {
+    return this.matchingRepository.listMatches(
+      await this.#getCriteria(job),
+      this.clock.getCurrentTime(),
+      teacherIds,
+    );
+  }
+
+  announceJob(jobId) {
+    return this.database.runInTransaction(async () => {
+      const now = this.clock.getCurrentTime();
+      const job = await this.jobsRepository.findJob(jobId);
+      if (!isJobOpen(job, now)) {
+        return;
+      }
+      const criteria = await this.#getCriteria(job);
+      const excludedIds = await this.shortlistRepository.listExcludedTeacherIds(jobId);
+      const matches = await this.matchingRepository.listMatches(criteria, now);
+      const teacherIds = matches
+        .map(({ teacherId }) => teacherId)
+        .filter((teacherId) => !excludedIds.includes(teacherId));
+      const notifiedCount = await this.notificationsService.notifyOfNewJob(jobId, teacherIds);
+      const nearbyTeacherIds = await this.matchingRepository.listNearbyTeacherIds(criteria);
+      await this.jobEventsService.emitEvent('job:new', job, nearbyTeacherIds);
+      // Last, because it locks the job against invitations until the commit.
+      await this.jobsRepository.incrementNotifiedCount(jobId, notifiedCount);
+    });
+  }
+
+  async #getCriteria(job) {
+    const organisation = await this.organisationsService.getOrganisation(job.organisationId);
+    const shifts = await this.shiftsRepository.listShifts([job.id], this.clock.getCurrentTime());
+    return createCriteria(
+      organisation,
+      job,
+      shifts.filter(({ isOpen }) => isOpen),
+    );
+  }
+}

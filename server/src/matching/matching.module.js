@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+import { MatchingRepository } from './matching.repository.js';
+
+@Module({ providers: [MatchingRepository], exports: [MatchingRepository] })
+export class MatchingModule {}
