@@ -1,0 +1,5 @@
+import PrivacyNoticeScreen from '../features/account/screens/PrivacyNoticeScreen';
+
+export const renderAccountScreens = (Stack) => (
+  <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+);
