@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../common/components/Button';
+import ListRow from '../../../common/components/ListRow';
+import Notice from '../../../common/components/Notice';
+import QueryState from '../../../common/components/QueryState';
+import RowGroup from '../../../common/components/RowGroup';
+import SectionLabel from '../../../common/components/SectionLabel';
+import SkeletonList from '../../../common/components/SkeletonList';
+import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
+import { getZonedDate } from '../../../common/utils/dates';
+import { formatDate } from '../../../common/utils/formatters';
+
+const TeamInvitationRow = ({ invitation, onSelect }) => {
+  const { t } = useTranslation();
+  const { timeZone } = useCurrentUser();
+  const { email, expiresAt, isExpired } = invitation;
+  const date = formatDate(getZonedDate(expiresAt, timeZone));
+
+  return (
+    <ListRow
+      icon={isExpired ? 'time' : 'mail'}
+      tone={isExpired ? 'warning' : 'accent'}
+      title={email}
+      subtitle={t(isExpired ? 'team.invitations.expiredOn' : 'team.invitations.expiresOn', {
+        date,
+      })}
+      onPress={() => onSelect(invitation)}
+    />
+  );
+};
+
+const TeamInvitationList = ({ query, onSelect }) => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <SectionLabel>{t('team.invitations.title')}</SectionLabel>
+      <QueryState query={query} skeleton={<SkeletonList count={1} />}>
+        {(invitations) =>
+          invitations.length === 0 ? (
+            <Notice icon="people" message={t('team.invitations.empty')} />
+          ) : (
+            <RowGroup>
+              {invitations.map((invitation) => (
+                <TeamInvitationRow
+                  key={invitation.id}
+                  invitation={invitation}
+                  onSelect={onSelect}
+                />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          variant="secondary"
+          label={t('team.invitations.showMore')}
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </>
+  );
+};
+
+export default TeamInvitationList;
