@@ -1,3 +1,5 @@
+import { max } from 'drizzle-orm';
+
 import { splitIntoBatches } from '../common/arrays.js';
 import { computeDistanceKm } from '../database/expressions.js';
 import { Repository } from '../database/repository.js';
@@ -9,6 +11,15 @@ const INSERT_BATCH_SIZE = 1000;
 export class LocalitiesRepository extends Repository {
   countLocalities() {
     return this.orm.$count(localities);
+  }
+
+  async getMaxId() {
+    const [{ maxId }] = await this.orm.select({ maxId: max(localities.id) }).from(localities);
+    return maxId;
+  }
+
+  listAll() {
+    return this.orm.select().from(localities).orderBy(localities.name, localities.id);
   }
 
   listNearest(point, limit) {

@@ -8,6 +8,7 @@ import {
 } from '../common/schemas.js';
 
 export const localityQuerySchema = pageQuerySchema.extend({
+  cursor: z.coerce.number().int().min(0).max(100_000).default(0),
   query: createLineSchema(100).optional(),
   lat: z.coerce.number().min(-90).max(90).optional(),
   lng: z.coerce.number().min(-180).max(180).optional(),
