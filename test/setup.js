@@ -20,6 +20,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => require('./fakeSocket'));
 
 // FlashList 2.0's set-up mocks measurement, which is needed, and also replaces FlashList with an
 // export that no longer exists, which `dontMock` reverts.

@@ -4,12 +4,17 @@ import { matchQuery } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { millisecondsInWeek } from 'date-fns/constants';
 
-import { fileKeys, localityKeys, verificationKeys } from './queryKeys';
+import { fileKeys, localityKeys, pushKeys, verificationKeys } from './queryKeys';
 
 const MAX_AGE_MS = 4 * millisecondsInWeek;
 
 /** Queries under these keys are never written to the device. */
-export const MEMORY_ONLY_KEYS = [fileKeys.all, localityKeys.all, verificationKeys.all];
+export const MEMORY_ONLY_KEYS = [
+  fileKeys.all,
+  localityKeys.all,
+  pushKeys.all,
+  verificationKeys.all,
+];
 
 // The library's default predicate drops a query whose last refetch failed, although it has data.
 const shouldPersistQuery = (query) =>

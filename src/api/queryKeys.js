@@ -34,6 +34,12 @@ export const notificationKeys = {
   unreadCount: () => [...notificationKeys.all, 'unreadCount'],
 };
 
+export const pushKeys = {
+  all: ['push'],
+  permission: () => [...pushKeys.all, 'permission'],
+  token: () => [...pushKeys.all, 'token'],
+};
+
 export const teamKeys = {
   all: ['team'],
   members: () => [...teamKeys.all, 'members'],

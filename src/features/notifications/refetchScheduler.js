@@ -1,0 +1,29 @@
+import { hashKey } from '@tanstack/react-query';
+
+/**
+ * Returns `scheduleRefetch(queryKey, cooldownMs)`. The first call for a key refetches at once.
+ * Calls during that refetch and the following `cooldownMs` are merged into one more.
+ */
+export const createRefetchScheduler = (queryClient) => {
+  const busyHashes = new Set();
+  const pendingHashes = new Set();
+
+  const scheduleRefetch = async (queryKey, cooldownMs) => {
+    const hash = hashKey(queryKey);
+    if (busyHashes.has(hash)) {
+      pendingHashes.add(hash);
+      return;
+    }
+
+    busyHashes.add(hash);
+    // Invalidation does not restart a query's first fetch, whose response may predate the event.
+    if (queryClient.isFetching({ queryKey }) > 0) pendingHashes.add(hash);
+    await queryClient.invalidateQueries({ queryKey });
+    setTimeout(() => {
+      busyHashes.delete(hash);
+      if (pendingHashes.delete(hash)) scheduleRefetch(queryKey, cooldownMs);
+    }, cooldownMs);
+  };
+
+  return scheduleRefetch;
+};
