@@ -59,6 +59,7 @@ export const verificationKeys = {
   all: ['verification'],
   lists: () => [...verificationKeys.all, 'list'],
   list: (filters = {}) => [...verificationKeys.lists(), filters],
+  counts: () => [...verificationKeys.lists(), 'counts'],
   detail: (userId) => [...verificationKeys.all, 'detail', userId],
   auditLog: (userId) => [...verificationKeys.detail(userId), 'auditLog'],
 };

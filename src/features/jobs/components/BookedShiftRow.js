@@ -4,13 +4,13 @@ import DateTile from '../../../common/components/DateTile';
 import ListRow from '../../../common/components/ListRow';
 import Text from '../../../common/components/Text';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
-import { formatHours, formatMoney, formatTimeRange } from '../../../common/utils/formatters';
+import { formatHours, formatTimeRange } from '../../../common/utils/formatters';
+import { formatRate, joinDetails } from '../jobLabels';
 
 const BookedShiftRow = ({ shift, isToday }) => {
   const { t } = useTranslation();
   const isTeacher = useCurrentUser().role === 'teacher';
-  const { qualified, registrationNo, hourlyRateCents } = shift;
-  const hours = formatHours(shift.minutes / 60);
+  const { qualified, registrationNo } = shift;
   const qualification = qualified
     ? t('hours.qualified', { registrationNo })
     : t('hours.unqualified');
@@ -26,9 +26,7 @@ const BookedShiftRow = ({ shift, isToday }) => {
         {formatTimeRange(shift.startTime, shift.endTime)}
       </Text>
       <Text variant="labelStrong" color="accent">
-        {hourlyRateCents
-          ? t('hours.hoursAtRate', { hours, rate: formatMoney(hourlyRateCents) })
-          : hours}
+        {joinDetails(formatHours(shift.minutes / 60), formatRate(shift.hourlyRateCents))}
       </Text>
     </ListRow>
   );

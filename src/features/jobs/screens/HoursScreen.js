@@ -8,21 +8,20 @@ import NavigationHeader from '../../../common/components/NavigationHeader';
 import OfflineNotice from '../../../common/components/OfflineNotice';
 import PagedList from '../../../common/components/PagedList';
 import Screen from '../../../common/components/Screen';
-import { useCurrentTime } from '../../../common/hooks/useCurrentTime';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
-import { getZonedDate } from '../../../common/utils/dates';
 import { formatDateRange } from '../../../common/utils/formatters';
 import BookedShiftRow from '../components/BookedShiftRow';
 import HoursRangeFields from '../components/HoursRangeFields';
 import HoursTotalCard from '../components/HoursTotalCard';
 import { useBookedShifts, useHoursTotals, useShareHours } from '../hooks/useHours';
+import { useToday } from '../hooks/useToday';
 import { getPresetRanges } from '../hoursRanges';
 
 const HoursScreen = () => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const today = getZonedDate(useCurrentTime(), useCurrentUser().timeZone);
+  const today = useToday(useCurrentUser().timeZone);
   const presetRanges = getPresetRanges(today);
   const [rangeName, setRangeName] = useState('thisWeek');
   const [customRange, setCustomRange] = useState(presetRanges.thisWeek);

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+
+import Avatar from '../../../common/components/Avatar';
+import ListRow from '../../../common/components/ListRow';
+import { joinDetails } from '../../jobs/jobLabels';
+import { formatQualification } from '../reviewLabels';
+
+const PersonRow = ({ person, detail, badge }) => {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      leading={<Avatar name={person.displayName} />}
+      title={person.displayName}
+      subtitle={joinDetails(
+        person.organisationName ?? formatQualification(person.qualified),
+        detail,
+      )}
+      trailing={badge}
+      onPress={() => navigation.navigate('Review', { userId: person.id })}
+    />
+  );
+};
+
+export default PersonRow;
