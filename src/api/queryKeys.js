@@ -12,6 +12,14 @@ export const jobKeys = {
   shortlist: (jobId) => [...jobKeys.detail(jobId), 'shortlist'],
   applications: (jobId) => [...jobKeys.detail(jobId), 'applications'],
   questions: (jobId) => [...jobKeys.detail(jobId), 'questions'],
+  checkRecord: (jobId, applicationId) => [...jobKeys.detail(jobId), 'checkRecord', applicationId],
+};
+
+export const jobDraftKeys = {
+  all: ['jobDrafts'],
+  defaults: () => [...jobDraftKeys.all, 'defaults'],
+  calendar: (dateRange) => [...jobDraftKeys.all, 'calendar', dateRange],
+  preview: (request) => [...jobDraftKeys.all, 'preview', request],
 };
 
 export const bookingKeys = {
@@ -46,8 +54,9 @@ export const teamKeys = {
   invitations: () => [...teamKeys.all, 'invitations'],
 };
 
-export const blockedTeacherKeys = {
-  all: ['blockedTeachers'],
+export const teacherPreferenceKeys = {
+  all: ['teacherPreferences'],
+  list: (preference) => [...teacherPreferenceKeys.all, preference],
 };
 
 export const localityKeys = {

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatDate, formatRelativeDate } from '../../../common/utils/formatters';
+import JobSummary from '../../jobs/components/JobSummary';
+import { useToday } from '../../jobs/hooks/useToday';
+import { formatSchedule, joinDetails } from '../../jobs/jobLabels';
+
+/** An active job shows its next work date, and a finished one its first. */
+const JobHeading = ({ job, trailing }) => {
+  const { t } = useTranslation();
+  const today = useToday(job.timeZone);
+  const nextDate = job.workDates.find((workDate) => job.isActive && workDate >= today);
+  const date = nextDate ?? job.workDates[0];
+  const day = formatRelativeDate(date, today);
+  const schedule = formatSchedule(job);
+
+  return (
+    <JobSummary
+      job={job}
+      date={date}
+      title={joinDetails(job.ageGroup, job.qualifiedRequired && t('jobs.qualified'))}
+      lines={[
+        day === formatDate(date) ? schedule : t('jobs.dayWithDetail', { day, detail: schedule }),
+      ]}
+      trailing={trailing}
+    />
+  );
+};
+
+export default JobHeading;

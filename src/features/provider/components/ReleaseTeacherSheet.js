@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ChipGroup from '../../../common/components/ChipGroup';
+import TextField from '../../../common/components/TextField';
+import { managementApi } from '../api/managementApi';
+import { useSheetMutation } from '../hooks/useManagementMutations';
+import MutationSheet from './MutationSheet';
+
+const MAX_REASON_LENGTH = 500;
+const CAUSES = ['noShow', 'leftEarly'];
+
+const ReleaseTeacherSheet = ({ booking, onClose }) => {
+  const { t } = useTranslation();
+  // `booking` can change while the sheet is open, and the release must not move to another teacher.
+  const [{ id: applicationId, teacher }] = useState(booking);
+  const [cause, setCause] = useState('noShow');
+  const [reason, setReason] = useState('');
+  const name = teacher.displayName;
+  const releaseMutation = useSheetMutation(managementApi.releaseTeacher, {
+    successMessage: t('manageJob.release.done', { name }),
+    onClose,
+  });
+
+  return (
+    <MutationSheet
+      mutation={releaseMutation}
+      variables={{ applicationId, noShow: cause === 'noShow', reason }}
+      title={t('manageJob.release.title', { name })}
+      message={t('manageJob.release.message')}
+      confirmLabel={t('manageJob.release.confirm')}
+      onClose={onClose}
+    >
+      <ChipGroup
+        label={t('manageJob.release.cause')}
+        options={CAUSES.map((value) => ({ value, label: t(`manageJob.release.${value}.label`) }))}
+        value={cause}
+        onChange={setCause}
+        hint={t(`manageJob.release.${cause}.hint`)}
+      />
+      <TextField
+        isInSheet
+        label={t('manageJob.release.reason')}
+        hint={t('manageJob.release.reasonHint')}
+        value={reason}
+        maxLength={MAX_REASON_LENGTH}
+        enterKeyHint="done"
+        onChangeText={setReason}
+      />
+    </MutationSheet>
+  );
+};
+
+export default ReleaseTeacherSheet;

@@ -1,0 +1,25 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { jobDraftKeys, jobKeys } from '../../../api/queryKeys';
+import { postingApi } from '../api/postingApi';
+import { useJobDraft } from './useJobDraft';
+
+export const usePublishJob = () => {
+  const queryClient = useQueryClient();
+  const { saveDraft, clearDraft } = useJobDraft();
+
+  return useMutation({
+    mutationFn: postingApi.publishJob,
+    meta: { showsErrorInline: true },
+    // A retry sends the same id, even after a restart, so a lost response makes no second job.
+    onMutate: ({ id }) => saveDraft({ id }),
+    onSuccess: (job) => {
+      clearDraft();
+      queryClient.setQueryData(jobKeys.detail(job.id), job);
+      queryClient.invalidateQueries({ queryKey: jobDraftKeys.defaults() });
+    },
+    onSettled: () => {
+      queryClient.invalidateQueries({ queryKey: jobKeys.lists() });
+    },
+  });
+};

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../common/components/Button';
+import Columns from '../../../common/components/Columns';
+import Notice from '../../../common/components/Notice';
+import TimeField from '../../../common/components/TimeField';
+import HolidayNotice from '../components/HolidayNotice';
+import JobDatesFields from '../components/JobDatesFields';
+import PostJobLayout from '../components/PostJobLayout';
+import WorkDatePicker from '../components/WorkDatePicker';
+import { useJobForm } from '../hooks/useJobDraft';
+import { useJobDays } from '../hooks/usePostingQueries';
+import { getWorkDates, toggleWorkDate } from '../jobDraft';
+import { getFirstError, getScheduleErrors } from '../jobSchemas';
+
+const PostJobWhenScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { values, clock, saveSchedule } = useJobForm();
+  const errors = getScheduleErrors(values, clock);
+  const days = useJobDays(values, errors);
+
+  const openNextStep = () => {
+    saveSchedule();
+    navigation.navigate('PostJobRole');
+  };
+
+  return (
+    <PostJobLayout
+      step="when"
+      footer={
+        <Button
+          label={t('postJob.next')}
+          isDisabled={Boolean(getFirstError(errors))}
+          onPress={openNextStep}
+        />
+      }
+    >
+      {values.hasMovedDates && <Notice tone="warning" message={t('postJob.datesMoved')} />}
+      <JobDatesFields values={values} errors={errors} today={clock.date} onChange={saveSchedule} />
+      {days.length > 1 && (
+        <WorkDatePicker
+          days={days}
+          onToggle={(date) => saveSchedule(toggleWorkDate(values, getWorkDates(days), date))}
+        />
+      )}
+      <HolidayNotice days={days} />
+      <Columns>
+        <TimeField
+          label={t('postJob.when.start')}
+          value={values.dailyStart}
+          onChange={(dailyStart) => saveSchedule({ dailyStart })}
+        />
+        <TimeField
+          label={t('postJob.when.finish')}
+          value={values.dailyEnd}
+          error={errors.dailyEnd}
+          onChange={(dailyEnd) => saveSchedule({ dailyEnd })}
+        />
+      </Columns>
+    </PostJobLayout>
+  );
+};
+
+export default PostJobWhenScreen;
