@@ -2,25 +2,28 @@ import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { clampDate } from '../common/utils/dates';
 import { useTheme } from '../theme';
 import PickerModal from './PickerModal';
 import { formatPickerValue, getNativePickerProps } from './pickerValues';
 
-/** UIDatePicker displays an out-of-range value as the nearest limit, and emits no change. */
-const clampValue = ({ value, minimumDate, maximumDate }) => {
-  if (minimumDate && value < minimumDate) return minimumDate;
-  if (maximumDate && value > maximumDate) return maximumDate;
-  return value;
-};
-
-const IosDateTimePicker = ({ mode, title, onConfirm, onCancel, ...valueProps }) => {
+const IosDateTimePicker = ({
+  mode,
+  title,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}) => {
   const { colors, colorScheme } = useTheme();
-  const [selectedValue, setSelectedValue] = useState(clampValue(valueProps));
+  // UIDatePicker displays an out-of-range value as the nearest limit, and emits no change.
+  const [selectedValue, setSelectedValue] = useState(clampDate(value, minimumDate, maximumDate));
 
   return (
     <PickerModal title={title} onConfirm={() => onConfirm(selectedValue)} onCancel={onCancel}>
       <NativeDateTimePicker
-        {...getNativePickerProps({ ...valueProps, mode, value: selectedValue })}
+        {...getNativePickerProps({ mode, value: selectedValue, minimumDate, maximumDate })}
         display={mode === 'date' ? 'inline' : 'spinner'}
         locale="en-NZ"
         accentColor={colors.accent}

@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import { getZonedDate } from '../utils/dates';
+import { clampDate, getZonedDate } from '../utils/dates';
 import { formatDate } from '../utils/formatters';
 import PickerField from './PickerField';
-
-const clampDate = (date, minimumDate, maximumDate) => {
-  if (minimumDate && date < minimumDate) return minimumDate;
-  return maximumDate && date > maximumDate ? maximumDate : date;
-};
 
 /** `value`, `minimumDate` and `maximumDate` are `YYYY-MM-DD`. Other props are `PickerField`'s. */
 const DateField = ({ minimumDate, maximumDate, ...fieldProps }) => {

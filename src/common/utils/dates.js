@@ -37,3 +37,8 @@ export const getDatesInRange = (startDate, endDate) =>
 
 /** 1 is Monday and 7 is Sunday. */
 export const getWeekday = (date) => getISODay(parseISO(date));
+
+export const clampDate = (date, minimumDate, maximumDate) => {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+};
