@@ -2,7 +2,7 @@ import { create as createAxiosInstance } from 'axios';
 
 import { ApiError } from './ApiError';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 const UNREACHABLE_CODES = ['network_error', 'timeout', 'service_unavailable'];
 
 /** Calls resolve to the response body and reject with an `ApiError`. */

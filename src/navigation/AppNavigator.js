@@ -26,7 +26,7 @@ const NAVIGATORS = {
 const getNavigatorKey = (token, user) => {
   if (!token) return 'auth';
   if (!user) return 'loading';
-  if (user.role === null) return 'onboarding';
+  if (user.role === null && user.status !== 'suspended') return 'onboarding';
   return user.status === 'verified' ? user.role : 'status';
 };
 

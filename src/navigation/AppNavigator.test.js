@@ -47,6 +47,7 @@ describe('AppNavigator', () => {
     ['Status', 'a pending teacher', createTeacher({ status: 'pending' })],
     ['Status', 'a rejected admin', createProviderAdmin({ status: 'rejected' })],
     ['Status', 'a suspended teacher', createTeacher({ status: 'suspended' })],
+    ['Status', 'a suspended user without a role', createUser({ status: 'suspended' })],
     ['Teacher', 'a verified teacher', createTeacher()],
     ['Provider', 'a verified admin', createProviderAdmin()],
     ['Verifier', 'a verifier', createVerifier()],

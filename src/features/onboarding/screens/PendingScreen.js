@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../common/components/Button';
+import ButtonRow from '../../../common/components/ButtonRow';
+import Screen from '../../../common/components/Screen';
+import { useCurrentUserQuery } from '../../../common/hooks/useCurrentUser';
+import CheckList from '../../account/components/CheckList';
+import VerifierNote from '../../account/components/VerifierNote';
+import { isDocumentMissing } from '../../account/ownChecks';
+import AccountButton from '../components/AccountButton';
+import StatusHeading from '../components/StatusHeading';
+
+const PendingScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { data: user, refetch } = useCurrentUserQuery();
+  const [firstName] = user.displayName.split(' ');
+  const hasMissingDocument = user.checks.some((check) => isDocumentMissing(check, user));
+
+  return (
+    <Screen
+      onRefresh={refetch}
+      footer={
+        <ButtonRow trailing={<AccountButton />}>
+          <Button
+            variant="secondary"
+            label={t('account.details.title')}
+            onPress={() => navigation.navigate('Details')}
+          />
+        </ButtonRow>
+      }
+    >
+      <StatusHeading
+        icon="hourglass-outline"
+        tone="warning"
+        title={t('onboarding.pending.title')}
+        message={t(
+          hasMissingDocument ? 'onboarding.pending.missingDocument' : 'onboarding.pending.message',
+          { firstName },
+        )}
+      />
+      <VerifierNote note={user.verifierNote} />
+      <CheckList user={user} />
+    </Screen>
+  );
+};
+
+export default PendingScreen;
