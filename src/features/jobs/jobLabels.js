@@ -10,6 +10,8 @@ import i18n from '../../i18n';
 /** "Grey Lynn · 1.2 km". Falsy `parts` are omitted. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
+export const SECTORS = ['ece', 'primary', 'secondary'];
+
 /** "Early childhood" */
 export const formatSector = (sector) => i18n.t(`jobs.sectors.${sector}`);
 

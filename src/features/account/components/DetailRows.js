@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../../common/components/ListRow';
 import RowGroup from '../../../common/components/RowGroup';
 import { formatPhone } from '../../../common/utils/formatters';
-import { formatSector } from '../../jobs/jobLabels';
+import { formatSector, joinDetails } from '../../jobs/jobLabels';
 import { formatOrganisationType, formatQualification } from '../profileLabels';
 import LinkRow from './LinkRow';
-
-const joinDetails = (...details) => details.filter(Boolean).join(' · ');
 
 /** A row for each section of the profile, leading to its edit screen. */
 const DetailRows = ({ user: { displayName, phone, teacher, admin } }) => {
