@@ -1,9 +1,11 @@
 import { distance as countEdits } from 'fastest-levenshtein';
 
+import { findRegionName } from './regions.js';
 import { listSearchKeys, splitWords } from './search-keys.js';
 
 // How well a name fits, best first. A typing error ranks at MISSPELT plus its number of edits.
 const Rank = { NAME: 0, ALIAS: 1, NAME_START: 2, NAME_PART: 3, MISSPELT: 4, WITHIN_QUERY: 7 };
+const PARTIAL_RANKS = [Rank.NAME_START, Rank.NAME_PART, Rank.WITHIN_QUERY];
 
 const MIN_PARTIAL_LENGTH = 4;
 // Swapping two letters counts as two edits.
@@ -34,7 +36,9 @@ function rankName({ nameKeys, aliasKeys }, queryKeys) {
   }
   for (let editCount = 1; editCount <= MAX_EDIT_COUNT; editCount += 1) {
     const isMisspelling = (name, query) =>
-      query.length >= MIN_PARTIAL_LENGTH + editCount - 1 && countEdits(name, query) === editCount;
+      query.length >= MIN_PARTIAL_LENGTH + editCount - 1 &&
+      Math.abs(name.length - query.length) <= editCount &&
+      countEdits(name, query) === editCount;
     if (someKeyPair(nameKeys, queryKeys, isMisspelling)) {
       return Rank.MISSPELT + editCount;
     }
@@ -44,9 +48,11 @@ function rankName({ nameKeys, aliasKeys }, queryKeys) {
 
 const measureSpanDegrees = (from, to) => Math.hypot(from.lat - to.lat, from.lng - to.lng);
 
+const splitParts = (text) => text.split(',').filter((part) => splitWords(part).length > 0);
+
 /** Every way to read `text` as `[suburb, town]`: at its commas, or else before its last words. */
 function listSuburbTownPairs(text) {
-  const parts = text.split(',').filter((part) => splitWords(part).length > 0);
+  const parts = splitParts(text);
   if (parts.length > 1) {
     return parts.slice(1).map((town, index) => [parts[index], town]);
   }
@@ -74,7 +80,7 @@ export class LocalityIndex {
   searchLocalities(query) {
     const text = query.replace(COUNTRY_SUFFIX, '');
     const pairs = listSuburbTownPairs(text);
-    const wholeHits = this.#searchNames(text);
+    const wholeHits = splitParts(text).length > 1 ? [] : this.#searchNames(text);
     const townHits = pairs
       .flatMap(([suburb, town]) => this.#searchInTown(suburb, town))
       .sort((left, right) => left.rank - right.rank);
@@ -84,7 +90,11 @@ export class LocalityIndex {
       return labelHits({ name: nameHits });
     }
     return labelHits({
-      similar: [...townHits, ...wholeHits.filter(({ rank }) => rank < Rank.WITHIN_QUERY)],
+      similar: [
+        ...townHits,
+        ...wholeHits.filter(({ rank }) => rank < Rank.WITHIN_QUERY),
+        ...pairs.flatMap(([suburb, town]) => this.#searchBeyondTown(suburb, town)),
+      ],
       nearby: [...pairs.flatMap(([, town]) => this.#listAroundTown(town)), ...wholeHits],
     });
   }
@@ -101,10 +111,21 @@ export class LocalityIndex {
       );
   }
 
+  /** "Northland" means that region, not the suburb of Wellington. */
   #findTown(text) {
+    const region = findRegionName(text);
     return this.#searchNames(text).find(
-      ({ rank }) => rank !== Rank.NAME_PART && rank !== Rank.NAME_START,
+      ({ rank, locality }) =>
+        !PARTIAL_RANKS.includes(rank) && (!region || locality.region === region),
     )?.locality;
+  }
+
+  /** A rural address names a postal town that can be far from the locality. */
+  #searchBeyondTown(suburbText, townText) {
+    const region = this.#findTown(townText)?.region ?? findRegionName(townText);
+    return this.#searchNames(suburbText).filter(
+      ({ rank, locality }) => rank === Rank.NAME && (!region || locality.region === region),
+    );
   }
 
   #searchInTown(suburbText, townText) {

@@ -4,7 +4,7 @@ import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
 import { createLineSchema } from '../common/schemas.js';
-import { REGIONS } from './regions.js';
+import { findRegionName, REGIONS } from './regions.js';
 import { splitWords } from './search-keys.js';
 import { isInNewZealand } from './service-area.js';
 
@@ -12,12 +12,6 @@ const REQUIRED_COLUMNS = ['name', 'region', 'latitude', 'longitude'];
 const DELIMITERS = [',', ';', '\t'];
 
 const getColumnName = (heading) => splitWords(heading).join('_');
-const getRegionKey = (name) =>
-  splitWords(name)
-    .filter((word) => word !== 'region')
-    .join('');
-const findRegionName = (text) =>
-  REGIONS.find(({ name }) => getRegionKey(name) === getRegionKey(text))?.name;
 
 const optionalTextSchema = createLineSchema(100)
   .optional()
@@ -27,7 +21,7 @@ const optionalTextSchema = createLineSchema(100)
 const coordinateSchema = z
   .string()
   .overwrite((text) => text.replace('−', '-').replace(',', '.'))
-  .regex(/^[-+]?\d+(\.\d+)?$/, 'expected decimal degrees, such as -36.85')
+  .regex(/^[-+]?\d+(\.\d+)?(E[-+]\d+)?$/i, 'expected decimal degrees, such as -36.85')
   .transform(Number);
 
 const rowSchema = z.object({

@@ -1,3 +1,5 @@
+import { splitWords } from './search-keys.js';
+
 /** `isoCode` is the ISO 3166-2 subdivision, and `geoNamesCode` is GeoNames' admin1 code. */
 export const REGIONS = [
   { name: 'Northland', isoCode: 'NTL', geoNamesCode: 'F6' },
@@ -18,3 +20,11 @@ export const REGIONS = [
   { name: 'Southland', isoCode: 'STL', geoNamesCode: 'F8' },
   { name: 'Chatham Islands', isoCode: 'CIT', geoNamesCode: '10' },
 ];
+
+const getRegionKey = (name) =>
+  splitWords(name)
+    .filter((word) => word !== 'region')
+    .join('');
+
+export const findRegionName = (text) =>
+  REGIONS.find(({ name }) => getRegionKey(name) === getRegionKey(text))?.name;

@@ -59,6 +59,18 @@ describe('searching the bundled suburb list', () => {
     expect(first).toMatchObject({ name: 'Auckland', match: 'nearby' });
   });
 
+  it('offers a listed locality that lies outside its postal town', async () => {
+    const [first] = await listLocalities({ query: 'Twizel, Timaru' });
+
+    expect(first).toMatchObject({ name: 'Twizel', match: 'similar' });
+  });
+
+  it("does not take a region's name for a suburb elsewhere", async () => {
+    const localities = await listLocalities({ query: 'Waiharara, Northland' });
+
+    expect(localities.map(({ region }) => region)).not.toContain('Wellington');
+  });
+
   it.each(['', ' , ', 'Xqzxqz'])('finds nothing for "%s"', async (query) => {
     expect(await listLocalities({ query })).toEqual([]);
   });
