@@ -22,3 +22,24 @@ export async function readItems(request) {
   const { items } = await readBody(request);
   return items;
 }
+
+/** Follows `nextCursor` through the list at `path`, two items a page. Returns each page's items. */
+export async function readPages(user, path) {
+  const pages = [];
+  let cursor;
+  do {
+    const page = await readBody(user.api.get(path).query({ limit: 2, cursor }));
+    pages.push(page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return pages;
+}
+
+/** Sends `requests` at once, and returns how many responses had each status code. */
+export async function countStatuses(requests) {
+  const statusCounts = {};
+  for (const { status } of await Promise.all(requests)) {
+    statusCounts[status] = (statusCounts[status] ?? 0) + 1;
+  }
+  return statusCounts;
+}

@@ -37,3 +37,8 @@ export async function bookTeacher(admin, job, teacher) {
   const { id } = await applyForJob(teacher, job);
   return readBody(admin.api.post(`/applications/${id}/confirm`));
 }
+
+export const cancelJob = (admin, job) => readBody(admin.api.post(`/jobs/${job.id}/cancel`));
+
+export const refreshShortlist = (admin, job) =>
+  readItems(admin.api.post(`/jobs/${job.id}/shortlist/refresh`));

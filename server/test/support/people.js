@@ -6,12 +6,13 @@ import {
   insertTeacher,
   insertUser,
 } from '../../dev/insert-records.js';
-import { createApiClient } from './api-client.js';
+import { createApiClient, readBody } from './api-client.js';
 import { server } from './test-server.js';
 
 // Each factory returns the user's row with a `token` and a signed-in `api` client.
 
 export const GREY_LYNN = { lat: -36.86, lng: 174.736 };
+export const CHATHAM_ISLANDS = { lat: -43.95, lng: -176.56, region: 'Chatham Islands' };
 
 let personCount = 0;
 
@@ -86,3 +87,10 @@ export const createNewUser = (values) =>
     vettingConsentAt: null,
     ...values,
   });
+
+export const createTeachers = (count, values) =>
+  Promise.all(Array.from({ length: count }, () => createTeacher(values)));
+
+/** `preference` is favourite, blocked or null. */
+export const setPreference = (admin, teacher, preference) =>
+  readBody(admin.api.put(`/teachers/${teacher.id}/preference`).send({ preference }));
