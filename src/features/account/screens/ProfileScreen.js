@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { meKeys } from '../../../api/queryKeys';
 import Notice from '../../../common/components/Notice';
 import RowGroup from '../../../common/components/RowGroup';
 import Screen from '../../../common/components/Screen';
 import SectionLabel from '../../../common/components/SectionLabel';
 import TabHeader from '../../../common/components/TabHeader';
-import { useCurrentUserQuery } from '../../../common/hooks/useCurrentUser';
+import { useRefetchOnFocus } from '../../../common/hooks/useRefetchOnFocus';
 import AccountActions from '../components/AccountActions';
 import ChannelSettings from '../components/ChannelSettings';
 import CheckList from '../components/CheckList';
@@ -14,14 +15,16 @@ import LinkRow from '../components/LinkRow';
 import PendingChanges from '../components/PendingChanges';
 import ProfileCard from '../components/ProfileCard';
 import VerifierNote from '../components/VerifierNote';
+import { useRefreshableUser } from '../hooks/useRefreshableUser';
 import { hasPendingRenewal } from '../ownChecks';
 
 const ProfileScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { data: user, refetch } = useCurrentUserQuery();
+  const { user, refreshUser } = useRefreshableUser();
+  useRefetchOnFocus(meKeys.all);
 
   return (
-    <Screen header={<TabHeader title={t('account.profile.title')} />} onRefresh={refetch}>
+    <Screen header={<TabHeader title={t('account.profile.title')} />} onRefresh={refreshUser}>
       <ProfileCard user={user} />
       {user.isPoliceVetRenewalDue && !hasPendingRenewal(user) && (
         <Notice

@@ -7,8 +7,8 @@ import ButtonRow from '../../../common/components/ButtonRow';
 import Notice from '../../../common/components/Notice';
 import Screen from '../../../common/components/Screen';
 import Text from '../../../common/components/Text';
-import { useCurrentUserQuery } from '../../../common/hooks/useCurrentUser';
 import { spacing } from '../../../theme';
+import { useRefreshableUser } from '../../account/hooks/useRefreshableUser';
 import { useOnboardingDraft } from '../hooks/useOnboardingDraft';
 import { listRoleOptions } from '../onboardingFlows';
 import AccountButton from './AccountButton';
@@ -16,7 +16,7 @@ import RoleCard from './RoleCard';
 
 const RoleChoice = () => {
   const { t } = useTranslation();
-  const { data: user, refetch } = useCurrentUserQuery();
+  const { user, refreshUser } = useRefreshableUser();
   const { roleOption, saveDraft } = useOnboardingDraft();
   const [selectedId, setSelectedId] = useState(roleOption?.id);
   const options = listRoleOptions(user);
@@ -24,7 +24,7 @@ const RoleChoice = () => {
 
   return (
     <Screen
-      onRefresh={refetch}
+      onRefresh={refreshUser}
       footer={
         <ButtonRow trailing={<AccountButton />}>
           <Button

@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../common/components/Button';
 import ButtonRow from '../../../common/components/ButtonRow';
 import Screen from '../../../common/components/Screen';
-import { useCurrentUserQuery } from '../../../common/hooks/useCurrentUser';
 import CheckList from '../../account/components/CheckList';
 import VerifierNote from '../../account/components/VerifierNote';
+import { useRefreshableUser } from '../../account/hooks/useRefreshableUser';
 import { isDocumentMissing } from '../../account/ownChecks';
 import AccountButton from '../components/AccountButton';
 import StatusHeading from '../components/StatusHeading';
 
 const PendingScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { data: user, refetch } = useCurrentUserQuery();
+  const { user, refreshUser } = useRefreshableUser();
   const [firstName] = user.displayName.split(' ');
   const hasMissingDocument = user.checks.some((check) => isDocumentMissing(check, user));
 
   return (
     <Screen
-      onRefresh={refetch}
+      onRefresh={refreshUser}
       footer={
         <ButtonRow trailing={<AccountButton />}>
           <Button

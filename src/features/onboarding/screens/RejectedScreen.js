@@ -4,11 +4,11 @@ import Button from '../../../common/components/Button';
 import ButtonRow from '../../../common/components/ButtonRow';
 import OfflineNotice from '../../../common/components/OfflineNotice';
 import Screen from '../../../common/components/Screen';
-import { useCurrentUserQuery } from '../../../common/hooks/useCurrentUser';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
 import CheckList from '../../account/components/CheckList';
 import DetailRows from '../../account/components/DetailRows';
 import VerifierNote from '../../account/components/VerifierNote';
+import { useRefreshableUser } from '../../account/hooks/useRefreshableUser';
 import AccountButton from '../components/AccountButton';
 import StatusHeading from '../components/StatusHeading';
 import { useResubmitProfile } from '../hooks/useOnboardingMutations';
@@ -16,12 +16,12 @@ import { useResubmitProfile } from '../hooks/useOnboardingMutations';
 const RejectedScreen = () => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { data: user, refetch } = useCurrentUserQuery();
+  const { user, refreshUser } = useRefreshableUser();
   const resubmitProfile = useResubmitProfile();
 
   return (
     <Screen
-      onRefresh={refetch}
+      onRefresh={refreshUser}
       footer={
         <>
           <OfflineNotice />

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import Screen from '../../../common/components/Screen';
-import { useCurrentUserQuery } from '../../../common/hooks/useCurrentUser';
 import AccountActions from '../../account/components/AccountActions';
 import VerifierNote from '../../account/components/VerifierNote';
+import { useRefreshableUser } from '../../account/hooks/useRefreshableUser';
 import StatusHeading from '../components/StatusHeading';
 
 const SuspendedScreen = () => {
   const { t } = useTranslation();
-  const { data: user, refetch } = useCurrentUserQuery();
+  const { user, refreshUser } = useRefreshableUser();
 
   return (
-    <Screen onRefresh={refetch}>
+    <Screen onRefresh={refreshUser}>
       <StatusHeading
         icon="pause-circle-outline"
         tone="danger"
