@@ -1,7 +1,7 @@
 export class FakeCalendar {
   events = [];
 
-  /** What `addEvents` resolves: added, cancelled, denied or blocked. */
+  /** What `addEvents` resolves: added, denied or blocked. */
   result = 'added';
 
   addEvents = async (events) => {

@@ -49,7 +49,11 @@ export const createOfflineCache = (queryClient, version) => {
         persister,
         buster: version,
         maxAge: MAX_AGE_MS,
-        dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+        dehydrateOptions: {
+          shouldDehydrateQuery: shouldPersistQuery,
+          // The default would persist a write that is waiting behind another in its scope.
+          shouldDehydrateMutation: () => false,
+        },
       });
       persistence = { persister, unsubscribe };
 

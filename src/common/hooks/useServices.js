@@ -53,7 +53,7 @@ import { createContext, useContext } from 'react';
  * }} pushGateway
  * @property {{
  *   addEvents(events: { title: string, location: string, notes: string, startsAt: string,
- *     endsAt: string, timeZone: string }[]): Promise<'added' | 'cancelled' | 'denied' | 'blocked'>,
+ *     endsAt: string, timeZone: string }[]): Promise<'added' | 'denied' | 'blocked'>,
  * }} calendar
  * @property {{
  *   openPhoneCall(phone: string): Promise<void>,

@@ -9,7 +9,7 @@ import { getDayDifference } from './dates';
 
 // No time zone changes its offset on this date, so every time of day exists on it.
 const REFERENCE_DATE = '2024-01-10';
-const MAX_LISTED_DATE_COUNT = 4;
+export const MAX_LISTED_DATE_COUNT = 4;
 const RELATIVE_DATE_KEYS = new Map([
   [-1, 'common.dates.yesterday'],
   [0, 'common.dates.today'],

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../common/components/Button';
+import Notice from '../../../common/components/Notice';
+import { useAnnouncement } from '../../../common/hooks/useAnnouncement';
+import { useServices } from '../../../common/hooks/useServices';
+import { useAddToCalendar } from '../hooks/useAddToCalendar';
+
+const AddToCalendarButton = ({ job, size }) => {
+  const { t } = useTranslation();
+  const { externalApps } = useServices();
+  const { mutate: addToCalendar, data: result, isPending } = useAddToCalendar();
+  const resultMessage = result && t(`bookings.calendar.${result}`);
+  useAnnouncement(resultMessage);
+
+  if (result === 'added') return <Notice tone="success" message={resultMessage} />;
+
+  return (
+    <>
+      {result && (
+        <Notice
+          tone="warning"
+          message={resultMessage}
+          action={
+            result === 'blocked' && {
+              label: t('bookings.calendar.openSettings'),
+              onPress: () => externalApps.openSettings(),
+            }
+          }
+        />
+      )}
+      <Button
+        variant="secondary"
+        size={size}
+        icon="calendar"
+        label={t('bookings.calendar.add')}
+        onPress={() => addToCalendar(job)}
+        isLoading={isPending}
+      />
+    </>
+  );
+};
+
+export default AddToCalendarButton;
