@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { apiMock, createErrorReply, keepPending } from '../../test/apiMock';
+import { apiMock, createErrorReply, getRequests, keepPending } from '../../test/apiMock';
 import { createFakeNavigator as mockCreateNavigator } from '../../test/createFakeNavigator';
 import { createFakeServices } from '../../test/createFakeServices';
 import {
@@ -157,6 +157,19 @@ describe('AppNavigator', () => {
       act(() => services.pushGateway.emitPress({ jobId: JOB_ID }));
 
       expect(await findJobScreen()).toBeOnTheScreen();
+    });
+
+    it('marks a pressed notification read', async () => {
+      const services = createFakeServices();
+      services.pushGateway.getInitialPress.mockResolvedValue({
+        jobId: JOB_ID,
+        notificationId: 'notification-1',
+      });
+
+      await renderApp({ services, user: createTeacher() });
+      await findJobScreen();
+
+      expect(getRequests('post', '/notifications/notification-1/read')).toHaveLength(1);
     });
   });
 });

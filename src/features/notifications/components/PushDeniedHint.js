@@ -1,23 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../common/components/Notice';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
-import { useServices } from '../../../common/hooks/useServices';
+import { useSettingsAction } from '../../account/hooks/useSettingsAction';
 import { usePushPermission, useRequestPushPermission } from '../hooks/usePushPermission';
 
 /** Renders while the user's push channel is on and the system does not permit notifications. */
 const PushDeniedHint = () => {
   const { t } = useTranslation();
-  const { externalApps } = useServices();
   const { notifyPush } = useCurrentUser();
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();
-  const openSettings = useMutation({ mutationFn: () => externalApps.openSettings() });
+  const settingsAction = useSettingsAction();
 
   // On iOS, Settings lists an app's notifications only after the app has prompted.
   const action = {
-    denied: { label: t('notifications.hint.openSettings'), onPress: openSettings.mutate },
+    denied: settingsAction,
     undetermined: {
       label: t('notifications.turnOn'),
       accessibilityLabel: t('notifications.turnOnLabel'),
