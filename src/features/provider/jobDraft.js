@@ -82,6 +82,24 @@ export const toggleWorkDate = ({ startDate, endDate, dayOverrides }, workDates, 
   return { dayOverrides: { ...dayOverrides, [date]: !workDates.includes(date) } };
 };
 
+/** The weekdays covered between the first and last days, which are themselves always covered. */
+export const getWorkWeekdays = (days) => [
+  ...new Set(getWorkDates(days.slice(1, -1)).map(getWeekday)),
+];
+
+/** Returns the schedule changes that cover `weekdays`. An added weekday still omits holidays. */
+export const selectWorkWeekdays = ({ dayOverrides }, days, weekdays) => {
+  const currentWeekdays = getWorkWeekdays(days);
+  const changedOverrides = days.flatMap(({ date, holidayName }) => {
+    const isSelected = weekdays.includes(getWeekday(date));
+    const wasSelected = currentWeekdays.includes(getWeekday(date));
+
+    return isSelected === wasSelected ? [] : [[date, isSelected && !holidayName]];
+  });
+
+  return { dayOverrides: { ...dayOverrides, ...Object.fromEntries(changedOverrides) } };
+};
+
 export const createPreviewRequest = (values, days) => ({
   startDate: values.startDate,
   endDate: values.endDate,

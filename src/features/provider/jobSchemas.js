@@ -17,13 +17,11 @@ const MAX_HOURLY_RATE_CENTS = 50_000;
 const getMessage = (key, values) => i18n.t(`postJob.errors.${key}`, values);
 
 const scheduleSchema = object({
-  startDate: string()
-    .test('notPast', getMessage('startPast'), (date, { options }) => date >= options.context.date)
-    .test(
-      'withinYear',
-      getMessage('startTooFar'),
-      (date, { options }) => parseISO(date) <= addYears(parseISO(options.context.date), 1),
-    ),
+  startDate: string().test(
+    'withinYear',
+    getMessage('startTooFar'),
+    (date, { options }) => parseISO(date) <= addYears(parseISO(options.context.date), 1),
+  ),
   endDate: string()
     .test('ordered', getMessage('endBeforeStart'), (date, { parent }) => date >= parent.startDate)
     .test(

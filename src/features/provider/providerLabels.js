@@ -43,9 +43,9 @@ export const getApplicationBadge = (state) => ({
   label: i18n.t(`manageJob.applicationStates.${state}`),
 });
 
-/** "Early childhood · Qualified · $36 an hour" */
+/** "Early childhood · Qualified", with any hourly rate on a second line. */
 export const formatRoleDetails = (job) =>
-  joinDetails(formatRequirements(job), formatRate(job.hourlyRateCents));
+  [formatRequirements(job), formatRate(job.hourlyRateCents)].filter(Boolean).join('\n');
 
 /** "Police vetted 12 Aug 2026" */
 export const formatPoliceVet = ({ policeVetDate }) =>

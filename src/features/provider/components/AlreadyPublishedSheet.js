@@ -32,7 +32,7 @@ const AlreadyPublishedSheet = ({ jobId, onOpenJob, onPublishAnother, onClose }) 
         </>
       }
     >
-      {job && <JobHeading job={job} />}
+      {job && <JobHeading job={job} hasStatusBadge />}
       <Text color="textMuted">{t('postJob.alreadyPublished.message')}</Text>
     </Sheet>
   );

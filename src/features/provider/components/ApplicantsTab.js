@@ -7,7 +7,7 @@ import { useApplicants } from '../hooks/useManagementQueries';
 import ApplicantCard from './ApplicantCard';
 import TeacherSheet from './TeacherSheet';
 
-const ApplicantsTab = ({ job, header, footer }) => {
+const ApplicantsTab = ({ job, header, footer, onRefresh }) => {
   const { t } = useTranslation();
   const query = useApplicants(job.id);
   const [selectedTeacherId, setSelectedTeacherId] = useState(null);
@@ -25,6 +25,7 @@ const ApplicantsTab = ({ job, header, footer }) => {
         renderItem={renderApplicant}
         header={header}
         footer={footer}
+        onRefresh={onRefresh}
         emptyState={
           <EmptyState
             icon="people-outline"

@@ -1,22 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../common/components/Notice';
-import { formatLongDate } from '../../../common/utils/formatters';
+import { formatDate, formatLongDate } from '../../../common/utils/formatters';
 import { isWeekday } from '../jobDraft';
 
 const HolidayNotice = ({ days }) => {
   const { t } = useTranslation();
   // A holiday on a weekend that is not covered changes nothing.
-  const sentences = days
-    .filter(({ date, holidayName, isWorkDate }) => holidayName && (isWorkDate || isWeekday(date)))
-    .map(({ date, holidayName, isWorkDate }) =>
-      t(isWorkDate ? 'postJob.when.holidayCovered' : 'postJob.when.holidayOmitted', {
-        date: formatLongDate(date),
-        holidayName,
-      }),
-    );
+  const holidays = days.filter(
+    ({ date, holidayName, isWorkDate }) => holidayName && (isWorkDate || isWeekday(date)),
+  );
 
-  return sentences.length > 0 ? <Notice message={sentences.join('\n')} /> : null;
+  if (holidays.length === 0) return null;
+
+  const isList = holidays.length > 1;
+  const lines = holidays.map(({ date, holidayName, isWorkDate }) =>
+    t(isList ? 'postJob.holidays.listItem' : 'postJob.holidays.sentence', {
+      context: isWorkDate ? 'covered' : 'omitted',
+      date: isList ? formatDate(date) : formatLongDate(date),
+      holidayName,
+    }),
+  );
+
+  return <Notice title={isList && t('postJob.holidays.title')} message={lines.join('\n')} />;
 };
 
 export default HolidayNotice;

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import Badge from '../../../common/components/Badge';
 import { formatDate, formatRelativeDate } from '../../../common/utils/formatters';
 import JobSummary from '../../jobs/components/JobSummary';
 import { useToday } from '../../jobs/hooks/useToday';
 import { formatSchedule, joinDetails } from '../../jobs/jobLabels';
+import { getJobStatus, getJobStatusBadge } from '../providerLabels';
 
 /** An active job shows its next work date, and a finished one its first. */
-const JobHeading = ({ job, trailing }) => {
+const JobHeading = ({ job, hasStatusBadge = false }) => {
   const { t } = useTranslation();
   const today = useToday(job.timeZone);
   const nextDate = job.workDates.find((workDate) => job.isActive && workDate >= today);
@@ -22,7 +24,7 @@ const JobHeading = ({ job, trailing }) => {
       lines={[
         day === formatDate(date) ? schedule : t('jobs.dayWithDetail', { day, detail: schedule }),
       ]}
-      trailing={trailing}
+      trailing={hasStatusBadge && <Badge {...getJobStatusBadge(getJobStatus(job))} />}
     />
   );
 };

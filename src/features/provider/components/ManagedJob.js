@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Badge from '../../../common/components/Badge';
 import Button from '../../../common/components/Button';
 import IconButton from '../../../common/components/IconButton';
 import NavigationHeader from '../../../common/components/NavigationHeader';
@@ -10,7 +9,6 @@ import Screen from '../../../common/components/Screen';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
 import { useCompleteJob } from '../hooks/useManagementMutations';
 import { usePostAgain } from '../hooks/usePostAgain';
-import { getJobStatus, getJobStatusBadge } from '../providerLabels';
 import CancelJobSheet from './CancelJobSheet';
 import ClosedJobView from './ClosedJobView';
 import EditNotesSheet from './EditNotesSheet';
@@ -45,9 +43,7 @@ const ManagedJob = ({ job, onRefresh }) => {
       onPress={() => setSheetName('menu')}
     />
   );
-  const heading = (
-    <JobHeading job={job} trailing={<Badge {...getJobStatusBadge(getJobStatus(job))} />} />
-  );
+  const heading = <JobHeading job={job} hasStatusBadge />;
   const footer = job.adminView.canComplete && (
     <>
       <OfflineNotice />
@@ -69,7 +65,7 @@ const ManagedJob = ({ job, onRefresh }) => {
         onRefresh={onRefresh}
       >
         {isOpen ? (
-          <OpenJobView job={job} heading={heading} />
+          <OpenJobView job={job} heading={heading} onRefresh={onRefresh} />
         ) : (
           <ClosedJobView
             job={job}

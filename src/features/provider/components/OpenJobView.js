@@ -6,16 +6,17 @@ import { StyleSheet } from 'react-native';
 import ChipGroup from '../../../common/components/ChipGroup';
 import Notice from '../../../common/components/Notice';
 import OfflineNotice from '../../../common/components/OfflineNotice';
+import { formatDateList } from '../../../common/utils/formatters';
 import { spacing } from '../../../theme';
 import QuestionList from '../../questions/components/QuestionList';
 import { useShortlist } from '../hooks/useManagementQueries';
-import { formatShifts, getJobStatus } from '../providerLabels';
+import { getJobStatus } from '../providerLabels';
 import ApplicantsTab from './ApplicantsTab';
 import JobDetails from './JobDetails';
 import ShortlistTab from './ShortlistTab';
 import WorkedBookings from './WorkedBookings';
 
-const OpenJobView = ({ job, heading }) => {
+const OpenJobView = ({ job, heading, onRefresh }) => {
   const { t } = useTranslation();
   const { applicantCount, bookings } = job.adminView;
   const shortlistQuery = useShortlist(job.id);
@@ -33,7 +34,9 @@ const OpenJobView = ({ job, heading }) => {
         <Notice
           tone="warning"
           title={t('manageJob.reopened.title')}
-          message={t('manageJob.reopened.message', { shifts: formatShifts(job.openShifts) })}
+          message={t('manageJob.reopened.message', {
+            dates: formatDateList(job.openShifts.map(({ workDate }) => workDate)),
+          })}
         />
       )}
       <ChipGroup
@@ -57,7 +60,8 @@ const OpenJobView = ({ job, heading }) => {
   );
 
   if (tab === 'questions') return <QuestionList job={job} header={header} />;
-  if (tab === 'applicants') return <ApplicantsTab job={job} header={header} footer={footer} />;
+  if (tab === 'applicants')
+    return <ApplicantsTab job={job} onRefresh={onRefresh} header={header} footer={footer} />;
 
   return <ShortlistTab job={job} query={shortlistQuery} header={header} footer={footer} />;
 };

@@ -7,9 +7,10 @@ import FormField from '../../../common/components/FormField';
 import Icon from '../../../common/components/Icon';
 import ListRow from '../../../common/components/ListRow';
 import RowGroup from '../../../common/components/RowGroup';
+import WeekdayPicker from '../../../common/components/WeekdayPicker';
 import { formatDate } from '../../../common/utils/formatters';
 import { radius, spacing } from '../../../theme';
-import { getWorkDates } from '../jobDraft';
+import { getWorkDates, getWorkWeekdays } from '../jobDraft';
 
 // A longer range starts collapsed, which keeps the hours fields on screen.
 const MAX_EXPANDED_DAY_COUNT = 14;
@@ -17,7 +18,7 @@ const MAX_SINGLE_ROW_COUNT = 6;
 
 const getMonthName = ({ date }) => formatDate(date, { pattern: 'MMMM' });
 
-const WorkDatePicker = ({ days, onToggle }) => {
+const WorkDatePicker = ({ days, onToggle, onChangeWeekdays }) => {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const label = t('postJob.when.daysToCover');
@@ -43,6 +44,11 @@ const WorkDatePicker = ({ days, onToggle }) => {
 
   return (
     <>
+      <WeekdayPicker
+        label={t('postJob.when.weekdays')}
+        value={getWorkWeekdays(days)}
+        onChange={onChangeWeekdays}
+      />
       <RowGroup>
         <ListRow
           icon="calendar"

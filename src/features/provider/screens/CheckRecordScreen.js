@@ -13,7 +13,6 @@ import SectionLabel from '../../../common/components/SectionLabel';
 import Text from '../../../common/components/Text';
 import { formatDateWithYear } from '../../../common/utils/formatters';
 import { CHECK_ICONS, formatCheckKind, getCheckResultBadge } from '../../account/checkLabels';
-import { joinDetails } from '../../jobs/jobLabels';
 import { useCheckRecord } from '../hooks/useManagementQueries';
 
 const EMPLOYER_DUTY_ICONS = {
@@ -28,7 +27,7 @@ const CheckRecordScreen = ({ route }) => {
   const query = useCheckRecord(route.params);
 
   const formatCheckDetails = ({ kind, checkedAt }, { registrationNo }) =>
-    joinDetails(
+    [
       kind === 'registration' &&
         registrationNo &&
         t('manageJob.checkRecord.registrationNo', { registrationNo }),
@@ -37,7 +36,9 @@ const CheckRecordScreen = ({ route }) => {
           context: kind,
           date: formatDateWithYear(checkedAt),
         }),
-    );
+    ]
+      .filter(Boolean)
+      .join('\n');
 
   const renderRecord = (record) => (
     <>

@@ -1,5 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { jobKeys } from '../../../api/queryKeys';
 import NavigationHeader from '../../../common/components/NavigationHeader';
 import QueryState from '../../../common/components/QueryState';
 import Screen from '../../../common/components/Screen';
@@ -11,12 +13,16 @@ import ManagedJob from '../components/ManagedJob';
 const ManageJobScreen = ({ route }) => {
   const { t } = useTranslation();
   const { jobId } = route.params;
+  const queryClient = useQueryClient();
   const query = useJob(jobId);
   const isUnavailable = query.error?.statusCode === 404;
   useWatchedJobs([jobId]);
 
+  const refreshJob = () =>
+    queryClient.invalidateQueries({ queryKey: jobKeys.detail(jobId) }, { throwOnError: true });
+
   if (query.data && !isUnavailable) {
-    return <ManagedJob job={query.data} onRefresh={() => query.refetch({ throwOnError: true })} />;
+    return <ManagedJob job={query.data} onRefresh={refreshJob} />;
   }
 
   return (

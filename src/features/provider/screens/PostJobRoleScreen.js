@@ -7,15 +7,13 @@ import ChipGroup from '../../../common/components/ChipGroup';
 import RowGroup from '../../../common/components/RowGroup';
 import SwitchRow from '../../../common/components/SwitchRow';
 import TextField from '../../../common/components/TextField';
-import { formatSector } from '../../jobs/jobLabels';
+import { formatSector, SECTORS } from '../../jobs/jobLabels';
 import { getAgeGroups, getDefaultAgeGroup } from '../ageGroups';
 import AgeGroupField from '../components/AgeGroupField';
 import NotesField from '../components/NotesField';
 import PostJobLayout from '../components/PostJobLayout';
 import { useJobForm } from '../hooks/useJobDraft';
 import { getFirstError, getRoleErrors } from '../jobSchemas';
-
-const SECTORS = ['ece', 'primary', 'secondary'];
 
 const PostJobRoleScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import PostJobLayout from '../components/PostJobLayout';
 import WorkDatePicker from '../components/WorkDatePicker';
 import { useJobForm } from '../hooks/useJobDraft';
 import { useJobDays } from '../hooks/usePostingQueries';
-import { getWorkDates, toggleWorkDate } from '../jobDraft';
+import { getWorkDates, selectWorkWeekdays, toggleWorkDate } from '../jobDraft';
 import { getFirstError, getScheduleErrors } from '../jobSchemas';
 
 const PostJobWhenScreen = ({ navigation }) => {
@@ -40,6 +40,7 @@ const PostJobWhenScreen = ({ navigation }) => {
       {days.length > 1 && (
         <WorkDatePicker
           days={days}
+          onChangeWeekdays={(weekdays) => saveSchedule(selectWorkWeekdays(values, days, weekdays))}
           onToggle={(date) => saveSchedule(toggleWorkDate(values, getWorkDates(days), date))}
         />
       )}

@@ -2,20 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../common/components/Button';
 import EmptyState from '../../../common/components/EmptyState';
-import ListRow from '../../../common/components/ListRow';
 import OfflineNotice from '../../../common/components/OfflineNotice';
 import PagedList from '../../../common/components/PagedList';
-import RowGroup from '../../../common/components/RowGroup';
 import Screen from '../../../common/components/Screen';
 import TabHeader from '../../../common/components/TabHeader';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
-import { formatDate } from '../../../common/utils/formatters';
 import { joinDetails } from '../../jobs/jobLabels';
 import AlertsBell from '../../notifications/components/AlertsBell';
 import PushPrompt from '../../notifications/components/PushPrompt';
 import { useWatchedJobs } from '../../notifications/hooks/useWatchedJobs';
+import DraftRow from '../components/DraftRow';
 import ProviderJobCard from '../components/ProviderJobCard';
-import { useJobForm } from '../hooks/useJobDraft';
 import { useOrganisationJobs } from '../hooks/useOrganisationJobs';
 
 const renderJob = ({ item }) => <ProviderJobCard job={item} />;
@@ -24,8 +21,6 @@ const ProviderJobsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { admin } = useCurrentUser();
   const { query, stateCounts } = useOrganisationJobs();
-  // Also loads the defaults, so that the first step opens with them.
-  const { values, hasDraft } = useJobForm();
   const jobs = query.data ?? [];
   useWatchedJobs(jobs.filter((job) => job.isActive).map((job) => job.id));
 
@@ -37,16 +32,7 @@ const ProviderJobsScreen = ({ navigation }) => {
   const listHeader = (
     <>
       <Button icon="add" label={t('postJob.title')} onPress={openFirstStep} />
-      {hasDraft && (
-        <RowGroup>
-          <ListRow
-            icon="create"
-            title={t('provider.jobs.draft')}
-            subtitle={joinDetails(values.ageGroup, formatDate(values.startDate))}
-            onPress={openFirstStep}
-          />
-        </RowGroup>
-      )}
+      <DraftRow onPress={openFirstStep} />
       {jobs.length > 0 && <PushPrompt />}
       {jobs.some((job) => job.adminView.nextApplicant) && (
         <OfflineNotice message={t('provider.jobs.offline')} />
