@@ -106,3 +106,36 @@ export const createAdminJob = ({ adminView, ...overrides } = {}) =>
     },
     ...overrides,
   });
+
+/** A job that the teacher is confirmed for, with all of its shifts. */
+export const createBookedJob = ({ teacherView, state = 'filled', ...overrides } = {}) => {
+  const isActive = state === 'filled';
+
+  return createTeacherJob({
+    state,
+    filledBy: createTeacher().id,
+    teacherView: {
+      application: createApplication({ state: 'confirmed' }),
+      unavailableReason: isActive ? 'job_filled' : 'job_ended',
+      canWithdraw: isActive,
+      shifts: createJob(overrides).openShifts,
+      contact: {
+        name: 'Aroha Ngata',
+        phone: '+6495550123',
+        address: '12 Williamson Avenue, Grey Lynn',
+        arrivalInstructions: 'Sign in at the office.',
+      },
+      ...teacherView,
+    },
+    ...overrides,
+  });
+};
+
+export const createAvailability = (overrides) => ({
+  today: '2027-02-04',
+  lastEditableDate: '2029-02-04',
+  availableDays: [1, 2, 3, 4, 5],
+  overrides: [],
+  bookedDates: [],
+  ...overrides,
+});
