@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { hide } from 'expo-splash-screen';
 import { TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { createConnectivity } from '../src/device/connectivity';
 import { FakeCalendar } from './fakes/FakeCalendar';
@@ -26,6 +27,9 @@ const createBrowserConnectivity = (apiUrl) => {
 
 /** End-to-end tests read and configure the fakes through `window.fantailFakes`. */
 export const createPreviewServices = (apiUrl) => {
+  // Off by default in a browser, where the controls of an inactive tab would stay focusable.
+  enableScreens();
+
   const fakes = {
     calendar: new FakeCalendar(),
     crashReporter: new FakeCrashReporter(),
