@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../common/components/Button';
 import Notice from '../../../common/components/Notice';
 import { useAnnouncement } from '../../../common/hooks/useAnnouncement';
-import { useServices } from '../../../common/hooks/useServices';
+import { useSettingsAction } from '../../account/hooks/useSettingsAction';
 import { useAddToCalendar } from '../hooks/useAddToCalendar';
 
 const AddToCalendarButton = ({ job, size }) => {
   const { t } = useTranslation();
-  const { externalApps } = useServices();
+  const settingsAction = useSettingsAction();
   const { mutate: addToCalendar, data: result, isPending } = useAddToCalendar();
   const resultMessage = result && t(`bookings.calendar.${result}`);
   useAnnouncement(resultMessage);
@@ -21,12 +21,7 @@ const AddToCalendarButton = ({ job, size }) => {
         <Notice
           tone="warning"
           message={resultMessage}
-          action={
-            result === 'blocked' && {
-              label: t('bookings.calendar.openSettings'),
-              onPress: () => externalApps.openSettings(),
-            }
-          }
+          action={result === 'blocked' && settingsAction}
         />
       )}
       <Button

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import OfflineNotice from '../../../common/components/OfflineNotice';
 import RowGroup from '../../../common/components/RowGroup';
 import SwitchRow from '../../../common/components/SwitchRow';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
@@ -22,17 +23,20 @@ const AvailableTodaySwitch = () => {
     : t('availability.today.off');
 
   return (
-    <RowGroup>
-      <SwitchRow
-        icon={isAvailable ? 'sunny' : 'moon'}
-        tone={isAvailable ? 'warning' : 'neutral'}
-        title={t('availability.today.title')}
-        subtitle={isOnline ? description : t('availability.today.offline')}
-        value={isAvailable}
-        onChange={() => setOverrides([createToggleOverride(availability, availability.today)])}
-        isDisabled={!isOnline}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon={isAvailable ? 'sunny' : 'moon'}
+          tone={isAvailable ? 'warning' : 'neutral'}
+          title={t('availability.today.title')}
+          subtitle={description}
+          value={isAvailable}
+          onChange={() => setOverrides([createToggleOverride(availability, availability.today)])}
+          isDisabled={!isOnline}
+        />
+      </RowGroup>
+      <OfflineNotice message={t('availability.offline')} />
+    </>
   );
 };
 

@@ -39,7 +39,9 @@ const JobCard = ({ job, shifts }) => {
           <Badge tone="warning" icon="alert-circle" label={t('teacher.jobs.overlap')} />
         )}
         <Badge label={job.ageGroup} />
-        {job.qualifiedRequired && <Badge icon="school" label={t('jobs.qualified')} />}
+        {job.qualifiedRequired && status !== 'invited' && (
+          <Badge icon="school" label={t('jobs.qualified')} />
+        )}
         {rate && <Badge label={rate} />}
       </BadgeRow>
     </Card>

@@ -16,6 +16,8 @@ import { formatRate, formatRequirements, formatWorkDates, joinDetails } from '..
 import { getSchedule, sumHours } from '../shifts';
 import FactRow from './FactRow';
 
+const NON_BREAKING_DATE_PATTERN = 'EEE\u00A0d\u00A0MMM';
+
 const JobFactsCard = ({ job }) => {
   const { t } = useTranslation();
   const today = useToday(job.timeZone);
@@ -39,7 +41,9 @@ const JobFactsCard = ({ job }) => {
       >
         {workDates.length > MAX_LISTED_DATE_COUNT && (
           <Text variant="secondary" color="textMuted">
-            {workDates.map((date) => formatDate(date)).join(', ')}
+            {workDates
+              .map((date) => formatDate(date, { pattern: NON_BREAKING_DATE_PATTERN }))
+              .join(', ')}
           </Text>
         )}
       </FactRow>

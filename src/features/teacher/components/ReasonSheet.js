@@ -7,7 +7,7 @@ import OfflineNotice from '../../../common/components/OfflineNotice';
 import TextField from '../../../common/components/TextField';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
 
-const PRESET_KEYS = ['illness', 'family', 'transport', 'otherWork', 'other'];
+const PRESET_KEYS = ['illness', 'family', 'transport', 'other'];
 // With the longest preset, this stays within the API's 500 characters for `reason`.
 const MAX_MESSAGE_LENGTH = 400;
 

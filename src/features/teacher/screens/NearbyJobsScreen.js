@@ -32,7 +32,7 @@ const NearbyJobsScreen = ({ navigation }) => {
   const currentTime = useCurrentTime();
   const query = useJobs({ select: selectJobs });
   const { photoId, radiusKm, localityName } = user.teacher;
-  useWatchedJobs(query.data?.map(({ id }) => id) ?? []);
+  useWatchedJobs(query.data?.map(({ id }) => id));
 
   const header = (
     <TabHeader
