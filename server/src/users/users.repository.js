@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, isNotNull, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../database/expressions.js';
 import { Repository } from '../database/repository.js';
@@ -18,7 +18,11 @@ export class UsersRepository extends Repository {
     const [user] = await this.orm
       .insert(users)
       .values({ email, createdAt: now })
-      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .onConflictDoUpdate({
+        target: users.email,
+        targetWhere: isNotNull(users.email),
+        set: { email },
+      })
       .returning();
     return user;
   }

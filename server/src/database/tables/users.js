@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { ROLES, USER_STATUSES } from '../../common/enums.js';
 import { createIdColumn, createInstantColumn } from './columns.js';
@@ -12,7 +22,7 @@ export const users = pgTable(
   {
     id: createIdColumn(),
     authId: uuid().notNull().defaultRandom(),
-    email: text().unique(),
+    email: text(),
     role: roleEnum(),
     status: userStatusEnum().notNull().default('pending'),
     displayName: text(),
@@ -33,6 +43,11 @@ export const users = pgTable(
     purgedAt: createInstantColumn(),
   },
   (table) => [
+    // Partial, so that email is not a key. Clearing a key locks the row against foreign key checks,
+    // and deleting an account would then deadlock with a transaction that notifies the user.
+    uniqueIndex('users_email_unique')
+      .on(table.email)
+      .where(sql`email is not null`),
     index('users_status_index').on(table.status, table.submittedAt, table.id),
     index('users_name_index').on(sql`fold_text(display_name)`, table.id),
     index('users_search_index').using(
