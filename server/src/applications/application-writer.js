@@ -32,7 +32,7 @@ export class ApplicationWriter {
       if (teacherTemplate) {
         await this.notificationsService.notifyUsers([saved.teacherId], teacherTemplate, references);
       }
-      if (adminTemplate) {
+      if (adminTemplate && !(await this.applicationsRepository.isHiddenByBlock(saved))) {
         await this.notificationsService.notifyAdmins(job, adminTemplate, references);
       }
       results.push(saved);

@@ -68,6 +68,10 @@ export class ApplicationsRepository extends Repository {
     );
   }
 
+  async isHiddenByBlock({ jobId, teacherId }) {
+    return (await this.orm.$count(jobs, and(eq(jobs.id, jobId), isHiddenByBlock(teacherId)))) > 0;
+  }
+
   /** Lists the active jobs whose end date has passed in their own time zone. */
   async listOverdueJobIds(now) {
     const rows = await this.orm

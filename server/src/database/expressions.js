@@ -35,18 +35,20 @@ end)`;
 export const isOpenShift = (now) =>
   sql`(${jobShifts.teacherId} is null and ${jobShifts.endsAt} > ${now})`;
 
-/** Whether a block hides the row of `jobs` and the teacher from each other. It hides no booking. */
-export const isHiddenByBlock = (teacherId) => sql`(exists (
+/** Whether the organisation of the row of `jobs` has blocked the teacher. */
+export const isBlocked = (teacherId) => sql`exists (
   select from ${teacherPreferences} block
   where block.organisation_id = ${jobs.organisationId}
     and block.teacher_id = ${teacherId}
     and block.preference = 'blocked'
-    and not exists (
-      select from ${applications} booking
-      where booking.job_id = ${jobs.id}
-        and booking.teacher_id = block.teacher_id
-        and booking.confirmed_at is not null
-    )
+)`;
+
+/** Whether a block hides the row of `jobs` and the teacher from each other. It hides no booking. */
+export const isHiddenByBlock = (teacherId) => sql`(${isBlocked(teacherId)} and not exists (
+  select from ${applications} booking
+  where booking.job_id = ${jobs.id}
+    and booking.teacher_id = ${teacherId}
+    and booking.confirmed_at is not null
 ))`;
 
 /** Whether the organisation has been shown the teacher, on a shortlist or as an applicant. */

@@ -1,6 +1,6 @@
 import { and, eq, gt, not, or, sql } from 'drizzle-orm';
 
-import { isHiddenByBlock } from '../database/expressions.js';
+import { isBlocked, isHiddenByBlock } from '../database/expressions.js';
 import { applications, jobs, notifications, organisations } from '../database/tables/index.js';
 import { isWithinRadius } from '../matching/eligibility.js';
 
@@ -19,7 +19,7 @@ export const isListedForTeacher = (teacherId, now) =>
   and(
     isOpen(now),
     or(isWithinRadius(organisations), hasApplication(teacherId)),
-    not(isHiddenByBlock(teacherId)),
+    not(isBlocked(teacherId)),
   );
 
 /** A job that a teacher was notified of stays readable, so the alert opens and says what happened. */
