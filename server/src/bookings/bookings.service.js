@@ -47,7 +47,10 @@ export class BookingsService {
     return {
       teacherName: user.displayName,
       registrationNo: user.teacher.registrationNo,
-      checks: user.checks.filter(({ isReplacement }) => !isReplacement),
+      // A check that fails after the booking is between the teacher and the verifiers.
+      checks: user.checks.filter(
+        ({ isReplacement, result }) => !isReplacement && result === 'pass',
+      ),
       policeVetRenewalDate: user.policeVetRenewalDate,
       isPoliceVetRenewalDue: user.isPoliceVetRenewalDue,
     };

@@ -36,4 +36,5 @@ export const formatHoursCsv = (role, shifts) =>
     bom: true,
     escape_formulas: true,
     record_delimiter: 'windows',
+    quote_record_delimiter: true,
   });
