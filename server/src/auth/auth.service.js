@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { Dependencies, Injectable } from '@nestjs/common';
 
-import { ApiError, FieldError } from '../common/api-error.js';
+import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { MailService } from '../mail/mail.service.js';
 import { Queue } from '../tasks/queues.js';
@@ -58,7 +58,7 @@ export class AuthService {
     );
   }
 
-  /** A failed send leaves the previous code valid and does not count towards the request limit. */
+  /** A failed send leaves the previous code valid. An outage does not count towards the limit. */
   async requestCode(email) {
     await this.challengesService.reserveRequest(email);
     const code = generateCode();
@@ -66,7 +66,9 @@ export class AuthService {
       await this.mailService.sendUnpooled(composeCodeEmail(email, code));
     } catch (error) {
       if (error.isPermanent) {
-        throw new FieldError('email', 'The SMTP server refused email', 'email_rejected');
+        throw new ApiError(503, 'email_rejected', 'The SMTP server refused email', {
+          cause: error,
+        });
       }
       await this.challengesService.releaseRequest(email);
       throw new ApiError(503, 'email_unavailable', 'The SMTP server is unavailable', {

@@ -31,7 +31,9 @@ const settingsSchema = z.object({
 });
 
 function parseEnvironment(schema, environment) {
-  const { data, error } = schema.safeParse(environment);
+  // `PORT=` means unset, where coercion would give 0 and so a random port.
+  const entries = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = schema.safeParse(Object.fromEntries(entries));
   if (error) {
     throw new Error(`Invalid settings:\n${z.prettifyError(error)}`);
   }
