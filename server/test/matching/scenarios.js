@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SECTORS } from '../../src/common/enums.js';
 import { EARTH_RADIUS_KM } from '../../src/database/expressions.js';

@@ -21,7 +21,8 @@ function computeScore({ radiusKm, qualified }, distanceMetres, hasPriorWork) {
   return (40 * (radiusMetres - distanceMetres) + fixedPoints * radiusMetres) / radiusMetres;
 }
 
-const isOverlapping = (left, right) => left.startsAt < right.endsAt && right.startsAt < left.endsAt;
+export const isOverlapping = (left, right) =>
+  left.startsAt < right.endsAt && right.startsAt < left.endsAt;
 
 const compareMatches = (left, right) =>
   right.score - left.score ||
