@@ -8,19 +8,13 @@ import {
   UploadedFile,
   UseInterceptors,
 } from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 
 import { Access } from '../common/access.js';
 import { CurrentAccount, Endpoint, IdParams } from '../common/decorators.js';
 import { fileSchema } from '../users/users.schemas.js';
 import { FilesService } from './files.service.js';
-import { MAX_FILE_BYTES } from './sanitise-upload.js';
-
-const UPLOAD_OPTIONS = {
-  defParamCharset: 'utf8',
-  limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 5, fieldSize: 1024 },
-};
+import { UploadInterceptor } from './upload.interceptor.js';
 
 @Controller('files')
 @Dependencies(FilesService)
@@ -44,7 +38,7 @@ export class FilesController {
       properties: { file: { type: 'string', format: 'binary' } },
     },
   })
-  @UseInterceptors(FileInterceptor('file', UPLOAD_OPTIONS))
+  @UseInterceptors(new UploadInterceptor())
   @Bind(CurrentAccount(), UploadedFile())
   uploadFile(account, upload) {
     return this.filesService.uploadFile(account, upload);
