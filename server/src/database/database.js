@@ -4,7 +4,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 
-import { DatabaseConnectionError } from '../common/database-errors.js';
+import { DatabaseConnectionError, isDatabaseUnavailable } from '../common/database-errors.js';
 import { LOGGER } from '../common/logger.js';
 import { SETTINGS } from '../config/settings.js';
 import { createPool } from './pool.js';
@@ -39,14 +39,19 @@ export class Database {
       throw new DatabaseConnectionError(error);
     });
     const commitListeners = [];
+    let shouldDestroyClient = false;
     try {
       const result = await createOrm(client).transaction((orm) =>
         this.#transactionStorage.run({ client, orm, commitListeners }, callback),
       );
       commitListeners.forEach((listener) => listener());
       return result;
+    } catch (error) {
+      // If the rollback timed out too, the transaction is still open on this connection.
+      shouldDestroyClient = isDatabaseUnavailable(error);
+      throw error;
     } finally {
-      client.release();
+      client.release(shouldDestroyClient);
     }
   }
 

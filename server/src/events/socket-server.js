@@ -6,18 +6,8 @@ import { LOGGER } from '../common/logger.js';
 import { SETTINGS } from '../config/settings.js';
 import { createPool } from '../database/pool.js';
 
-const MAX_CONNECTIONS = 4;
+const MAX_PUBLISHER_CONNECTIONS = 3;
 const MAX_MESSAGE_BYTES = 100_000;
-
-/** The adapter never releases a listening client whose connection is lost, so this does. */
-const createAdapterPool = (pool) => ({
-  query: (text, values) => pool.query(text, values),
-  async connect() {
-    const client = await pool.connect();
-    client.once('end', () => client.release(true));
-    return client;
-  },
-});
 
 /** The Socket.IO server, joined to those of the other processes through PostgreSQL. */
 @Injectable()
@@ -32,22 +22,41 @@ export class SocketServer {
 
   constructor(settings, logger) {
     this.logError = (error) => logger.warn({ error }, 'Socket adapter error');
-    this.pool = createPool(settings.DATABASE_URL, MAX_CONNECTIONS, logger);
+    this.publisherPool = createPool(settings.DATABASE_URL, MAX_PUBLISHER_CONNECTIONS, logger);
+    // The adapter can schedule two reconnections, and a second listener would repeat every event.
+    this.listenerPool = createPool(settings.DATABASE_URL, 1, logger);
   }
 
   attachTo(httpServer) {
-    this.io.adapter(createAdapter(createAdapterPool(this.pool), { errorHandler: this.logError }));
+    const adapterPool = {
+      query: (text, values) => this.publisherPool.query(text, values),
+      connect: () => this.#connectListener(),
+    };
+    this.io.adapter(createAdapter(adapterPool, { errorHandler: this.logError }));
     this.io.attach(httpServer);
+  }
+
+  async #connectListener() {
+    const client = await this.listenerPool.connect();
+    // The adapter never releases a client whose connection is lost.
+    client.once('end', () => client.release(true));
+    // Events and revocations published while there was no listener are lost. Reconnecting makes
+    // each client authenticate and fetch again.
+    this.io.of('/').sockets.forEach((socket) => socket.conn.close());
+    return client;
   }
 
   /** Open sockets would keep the HTTP server from closing. Their clients reconnect by themselves. */
   beforeApplicationShutdown() {
-    return this.io.close();
+    // Not awaited: it waits for every HTTP connection, and Nest closes unused ones after this hook.
+    this.io.close();
   }
 
   async onApplicationShutdown() {
+    // Not awaited: the adapter never releases a client that connects after it has closed.
+    this.listenerPool.end();
     // Ending a pool abandons its queue. This query waits behind the events not yet published.
-    await this.pool.query('select 1').catch(this.logError);
-    await this.pool.end();
+    await this.publisherPool.query('select 1').catch(this.logError);
+    await this.publisherPool.end();
   }
 }

@@ -1,6 +1,7 @@
 // A killed worker's task runs again after this, at the next maintenance pass.
 const TASK_TIMEOUT_SECONDS = 60;
 const SCHEDULED_TASK_TIMEOUT_SECONDS = 600;
+export const MAINTENANCE_INTERVAL_SECONDS = 10;
 
 // Twelve retries, doubling from two seconds, span about three hours.
 const defineQueue = (name, workerCount) => ({

@@ -6,9 +6,9 @@ import { describeError, LOGGER } from '../common/logger.js';
 import { SETTINGS } from '../config/settings.js';
 import { Database } from '../database/database.js';
 import { createPool } from '../database/pool.js';
+import { MAINTENANCE_INTERVAL_SECONDS } from './queues.js';
 
 const MAX_CONNECTIONS = 4;
-const MAINTENANCE_INTERVAL_SECONDS = 10;
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 @Injectable()
