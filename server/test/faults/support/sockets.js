@@ -1,0 +1,37 @@
+import { io } from 'socket.io-client';
+import { expect, onTestFinished } from 'vitest';
+
+import { getUserRoom } from '../../../src/events/rooms.js';
+import { SocketServer } from '../../../src/events/socket-server.js';
+import { server } from '../../support/test-server.js';
+
+/** Returns an array that collects the first argument of every later `eventName` event. */
+export function recordEvents(socket, eventName) {
+  const payloads = [];
+  socket.on(eventName, (payload) => payloads.push(payload));
+  return payloads;
+}
+
+/** Resolves once an event published through PostgreSQL reaches the socket of `user`. */
+export async function waitUntilReachable(socket, user) {
+  const probes = recordEvents(socket, 'probe');
+  await expect
+    .poll(() => {
+      server.app.get(SocketServer).io.to(getUserRoom(user.id)).emit('probe');
+      return probes;
+    })
+    .not.toEqual([]);
+}
+
+/** Connects `user` to the server at `url`, until the current test ends. */
+export async function openSocket({ url }, user) {
+  const socket = io(url, {
+    auth: { token: user.token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelay: 50,
+  });
+  onTestFinished(() => socket.disconnect());
+  await waitUntilReachable(socket, user);
+  return socket;
+}
