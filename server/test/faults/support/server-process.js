@@ -1,13 +1,14 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 import supertest from 'supertest';
 import { onTestFailed, onTestFinished } from 'vitest';
 
 import { server } from '../../support/test-server.js';
-
-const ENTRY_URL = new URL('process-entry.js', import.meta.url);
-const SERVER_DIRECTORY = new URL('../../..', import.meta.url);
+import { buildServer } from './build-server.js';
 
 /** A child process that runs the server and its workers, with the settings and time of `server`. */
 export class ServerProcess {
@@ -15,9 +16,9 @@ export class ServerProcess {
 
   async start(settings) {
     const CLOCK_TIME = server.clock.getCurrentTime().toISOString();
-    this.child = fork(ENTRY_URL, {
-      cwd: SERVER_DIRECTORY,
-      execArgv: ['--import', './dev/register-swc.js'],
+    this.buildDirectory = await mkdtemp(path.join(tmpdir(), 'fantail-build-'));
+    this.child = fork(await buildServer(this.buildDirectory), {
+      execArgv: [],
       env: {
         ...process.env,
         ...server.settings,
@@ -42,6 +43,7 @@ export class ServerProcess {
   async stop(signal = 'SIGKILL') {
     this.child.kill(signal);
     const [exitCode] = await this.exitPromise;
+    await rm(this.buildDirectory, { recursive: true, force: true });
     return exitCode;
   }
 
