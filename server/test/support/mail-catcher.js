@@ -26,9 +26,11 @@ export class MailCatcher {
           responseCode && Object.assign(new Error(`${address} is refused`), { responseCode }),
         );
       },
-      onData: async (stream, _session, callback) => {
-        this.messages.push(await simpleParser(stream));
-        callback();
+      onData: (stream, _session, callback) => {
+        simpleParser(stream).then((message) => {
+          this.messages.push(message);
+          callback();
+        }, callback);
       },
     });
     // A sender that is killed resets its connections, which is no failure of the catcher.
