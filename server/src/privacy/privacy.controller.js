@@ -1,14 +1,28 @@
-import { Bind, Controller, Delete, Dependencies } from '@nestjs/common';
+import { Bind, Controller, Delete, Dependencies, Get } from '@nestjs/common';
 
 import { Access } from '../common/access.js';
 import { CurrentAccount, Endpoint } from '../common/decorators.js';
+import { DataExportService } from './data-export.service.js';
 import { DeletionService } from './deletion.service.js';
+import { dataExportSchema } from './privacy.schemas.js';
 
 @Controller()
-@Dependencies(DeletionService)
+@Dependencies(DataExportService, DeletionService)
 export class PrivacyController {
-  constructor(deletionService) {
+  constructor(dataExportService, deletionService) {
+    this.dataExportService = dataExportService;
     this.deletionService = deletionService;
+  }
+
+  @Get('me/export')
+  @Endpoint({
+    summary: "Export the caller's personal data",
+    access: Access.SIGNED_IN,
+    response: dataExportSchema,
+  })
+  @Bind(CurrentAccount())
+  exportData(account) {
+    return this.dataExportService.exportData(account);
   }
 
   @Delete('me')

@@ -5,6 +5,8 @@ import { AuthModule } from '../auth/auth.module.js';
 import { FilesModule } from '../files/files.module.js';
 import { OrganisationsModule } from '../organisations/organisations.module.js';
 import { UsersModule } from '../users/users.module.js';
+import { DataExportRepository } from './data-export.repository.js';
+import { DataExportService } from './data-export.service.js';
 import { DeletionService } from './deletion.service.js';
 import { PrivacyController } from './privacy.controller.js';
 import { PurgeRepository } from './purge.repository.js';
@@ -13,6 +15,12 @@ import { PurgeService } from './purge.service.js';
 @Module({
   imports: [ApplicationsModule, AuthModule, FilesModule, OrganisationsModule, UsersModule],
   controllers: [PrivacyController],
-  providers: [DeletionService, PurgeRepository, PurgeService],
+  providers: [
+    DataExportRepository,
+    DataExportService,
+    DeletionService,
+    PurgeRepository,
+    PurgeService,
+  ],
 })
 export class PrivacyModule {}
