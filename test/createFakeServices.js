@@ -113,6 +113,7 @@ export const createFakeServices = (overrides) => ({
     downloadFile: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
     openPdf: createAsyncMock(),
     shareCsv: createAsyncMock(),
+    shareJson: createAsyncMock(),
     deleteFiles: createAsyncMock(),
   },
   pushGateway: createFakePushGateway(),

@@ -21,6 +21,8 @@ export class FakeFileCache {
     link.click();
   };
 
+  shareJson = this.shareCsv;
+
   deleteFiles = async () => {
     for (const localUri of this.fileNamesByUri.keys()) URL.revokeObjectURL(localUri);
     this.fileNamesByUri.clear();

@@ -29,6 +29,9 @@ export const fileCache = {
   shareCsv: (localUri) =>
     shareAsync(localUri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' }),
 
+  shareJson: (localUri) =>
+    shareAsync(localUri, { mimeType: 'application/json', UTI: 'public.json' }),
+
   deleteFiles: async () => {
     [DOWNLOAD_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]
       .map((name) => new Directory(Paths.cache, name))

@@ -75,6 +75,15 @@ describe('fileCache', () => {
     });
   });
 
+  it('shares a JSON file with its type', async () => {
+    await fileCache.shareJson('file:///cache/data.json');
+
+    expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/data.json', {
+      mimeType: 'application/json',
+      UTI: 'public.json',
+    });
+  });
+
   it('deletes downloaded files', async () => {
     const localUri = await downloadFile();
 

@@ -1,17 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { fileKeys } from '../../api/queryKeys';
-import { useServices } from './useServices';
-import { useSessionToken } from './useSessionToken';
+import { useFileDownload } from './useFileDownload';
 
 /** Downloads an uploaded file. `data` is its local URI, and a null `fileId` disables the query. */
 export const useLocalFile = (fileId, fileName) => {
-  const { apiUrl, fileCache } = useServices();
-  const token = useSessionToken();
+  const downloadFile = useFileDownload();
 
   return useQuery({
     queryKey: fileKeys.detail(fileId),
-    queryFn: () => fileCache.downloadFile({ url: `${apiUrl}/files/${fileId}`, token, fileName }),
+    queryFn: () => downloadFile(`/files/${fileId}`, fileName),
     enabled: Boolean(fileId),
     staleTime: Infinity,
   });

@@ -41,6 +41,7 @@ import { createContext, useContext } from 'react';
  *   downloadFile(request: { url: string, token: string, fileName: string }): Promise<string>,
  *   openPdf(localUri: string): Promise<void>,
  *   shareCsv(localUri: string): Promise<void>,
+ *   shareJson(localUri: string): Promise<void>,
  *   deleteFiles(): Promise<void>,
  * }} fileCache iOS takes a file's type from the extension of `fileName`, such as `.pdf` or `.csv`.
  * @property {{

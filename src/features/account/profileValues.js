@@ -1,3 +1,4 @@
+import { formatPhone } from '../../common/utils/formatters';
 import i18n from '../../i18n';
 import { formatLocality } from './profileLabels';
 
@@ -56,7 +57,7 @@ const getAdminValues = ({ jobTitle, organisation }) => ({
 
 const getStoredValues = ({ displayName, phone, teacher, admin }) => ({
   displayName,
-  phone,
+  phone: phone && formatPhone(phone),
   ...(teacher && getTeacherValues(teacher)),
   ...(admin && getAdminValues(admin)),
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../../common/components/ListRow';
 import RowGroup from '../../../common/components/RowGroup';
 import { useSignOut } from '../../../common/hooks/useSignOut';
+import DataExportRow from './DataExportRow';
 import DeleteAccountSheet from './DeleteAccountSheet';
 import LinkRow from './LinkRow';
 
@@ -16,6 +17,7 @@ const AccountActions = ({ user }) => {
     <>
       <RowGroup>
         <LinkRow routeName="About" icon="information-circle" title={t('account.about.title')} />
+        <DataExportRow />
         <ListRow
           icon="log-out"
           title={t('account.actions.signOut')}

@@ -7,6 +7,7 @@ import NavigationHeader from '../../../common/components/NavigationHeader';
 import Notice from '../../../common/components/Notice';
 import Screen from '../../../common/components/Screen';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
+import { getErrorMessage } from '../../../common/utils/errors';
 import { showToast } from '../../../common/utils/toast';
 import { accountApi } from '../api/accountApi';
 import { useIsUploading } from '../hooks/useUpload';
@@ -33,7 +34,7 @@ const EditForm = ({ title, schema, notice, submitLabel, saveValues = updateProfi
   const user = useCurrentUser();
   const isUploading = useIsUploading();
   const save = useUserMutation({ mutationFn: saveValues, meta: { showsErrorInline: true } });
-  const isFieldError = save.isError && getRefusedFieldNames(save.error, schema).length > 0;
+  const isFormError = save.isError && getRefusedFieldNames(save.error, schema).length === 0;
 
   const formik = useFormik({
     initialValues: getProfileValues(user),
@@ -58,7 +59,7 @@ const EditForm = ({ title, schema, notice, submitLabel, saveValues = updateProfi
         <SubmitFooter
           formik={formik}
           label={submitLabel ?? t('account.form.save')}
-          error={isFieldError ? null : save.error}
+          errorMessage={isFormError && getErrorMessage(save.error)}
           isLoading={save.isPending}
         />
       }

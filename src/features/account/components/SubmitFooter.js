@@ -6,11 +6,10 @@ import Notice from '../../../common/components/Notice';
 import OfflineNotice from '../../../common/components/OfflineNotice';
 import Text from '../../../common/components/Text';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
-import { getErrorMessage } from '../../../common/utils/errors';
 import { useIsUploading } from '../hooks/useUpload';
 
-/** `error` is a request error that no field displays. With `isLocal`, submitting works offline. */
-const SubmitFooter = ({ formik, label, error, isLoading, isLocal = false }) => {
+/** `errorMessage` is for an error that no field displays. With `isLocal`, it submits offline too. */
+const SubmitFooter = ({ formik, label, errorMessage, isLoading, isLocal = false }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isUploading = useIsUploading();
@@ -24,7 +23,7 @@ const SubmitFooter = ({ formik, label, error, isLoading, isLocal = false }) => {
 
   return (
     <>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {!isLocal && <OfflineNotice />}
       {(isUploading || hasFieldErrors) && (
         <Text variant="label" color={isUploading ? 'textMuted' : 'danger'} align="center">

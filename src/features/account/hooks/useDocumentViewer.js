@@ -2,22 +2,21 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFileDownload } from '../../../common/hooks/useFileDownload';
 import { useServices } from '../../../common/hooks/useServices';
-import { useSessionToken } from '../../../common/hooks/useSessionToken';
 import { showToast } from '../../../common/utils/toast';
 import { getCacheFileName, isImageFile } from '../files';
 
 /** `openDocument(file)` takes an API `File`. Render `viewer`, which displays an opened image. */
 export const useDocumentViewer = () => {
   const { t } = useTranslation();
-  const { apiUrl, fileCache, ImageViewer } = useServices();
-  const token = useSessionToken();
+  const { fileCache, ImageViewer } = useServices();
+  const downloadFile = useFileDownload();
   const [imageUri, setImageUri] = useState(null);
 
   const { mutate, isPending } = useMutation({
     mutationFn: async (file) => {
-      const url = `${apiUrl}/files/${file.id}`;
-      const uri = await fileCache.downloadFile({ url, token, fileName: getCacheFileName(file) });
+      const uri = await downloadFile(`/files/${file.id}`, getCacheFileName(file));
       if (isImageFile(file)) setImageUri(uri);
       else await fileCache.openPdf(uri);
     },

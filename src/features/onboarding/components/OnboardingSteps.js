@@ -7,6 +7,7 @@ import Screen from '../../../common/components/Screen';
 import StepIndicator from '../../../common/components/StepIndicator';
 import Text from '../../../common/components/Text';
 import { useAnnouncement } from '../../../common/hooks/useAnnouncement';
+import { getErrorMessage } from '../../../common/utils/errors';
 import ProfileFields from '../../account/components/ProfileFields';
 import SubmitFooter from '../../account/components/SubmitFooter';
 import { useHardwareBack } from '../hooks/useHardwareBack';
@@ -43,7 +44,9 @@ const OnboardingSteps = () => {
         <SubmitFooter
           formik={formik}
           label={t(isLastStep ? 'onboarding.submit' : 'onboarding.next')}
-          error={error}
+          errorMessage={
+            error && t(`onboarding.errors.${error.code}`, { defaultValue: getErrorMessage(error) })
+          }
           isLoading={isSubmitting}
           isLocal={!isLastStep}
         />
