@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import Badge from '../../../common/components/Badge';
 import { formatDate, formatRelativeDate } from '../../../common/utils/formatters';
+import { spacing } from '../../../theme';
 import JobSummary from '../../jobs/components/JobSummary';
 import { useToday } from '../../jobs/hooks/useToday';
 import { formatSchedule, joinDetails } from '../../jobs/jobLabels';
@@ -17,16 +19,28 @@ const JobHeading = ({ job, hasStatusBadge = false }) => {
   const schedule = formatSchedule(job);
 
   return (
-    <JobSummary
-      job={job}
-      date={date}
-      title={joinDetails(job.ageGroup, job.qualifiedRequired && t('jobs.qualified'))}
-      lines={[
-        day === formatDate(date) ? schedule : t('jobs.dayWithDetail', { day, detail: schedule }),
-      ]}
-      trailing={hasStatusBadge && <Badge {...getJobStatusBadge(getJobStatus(job))} />}
-    />
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <JobSummary
+          job={job}
+          date={date}
+          title={joinDetails(job.ageGroup, job.qualifiedRequired && t('jobs.qualified'))}
+          lines={[
+            day === formatDate(date)
+              ? schedule
+              : t('jobs.dayWithDetail', { day, detail: schedule }),
+          ]}
+        />
+      </View>
+      {hasStatusBadge && <Badge {...getJobStatusBadge(getJobStatus(job))} />}
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // With large text the badge wraps below the summary.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: '68%' },
+});
 
 export default JobHeading;

@@ -24,6 +24,7 @@ const PostJobReviewScreen = ({ navigation }) => {
   const isOnline = useIsOnline();
   const { values, clock, hasDraft, saveSchedule, saveRole } = useJobForm();
   const days = useJobDays(values, getScheduleErrors(values, clock));
+  // The screen outlives its draft while it animates away after publishing or discarding.
   const previewQuery = useJobPreview(createPreviewRequest(values, days), { enabled: hasDraft });
   const publishMutation = usePublishJob();
   const request = createJobRequest(values, days);
