@@ -25,10 +25,14 @@ export class EventsService {
     );
   }
 
+  /** Also removes the sockets of the session that held `pushToken` before. */
   addToPushRoom(sessionId, pushToken) {
-    this.database.runAfterCommit(() =>
-      this.io.in(getSessionRoom(sessionId)).socketsJoin(getPushRoom(pushToken)),
-    );
+    const sessionRoom = getSessionRoom(sessionId);
+    const pushRoom = getPushRoom(pushToken);
+    this.database.runAfterCommit(() => {
+      this.io.in(pushRoom).except(sessionRoom).socketsLeave(pushRoom);
+      this.io.in(sessionRoom).socketsJoin(pushRoom);
+    });
   }
 
   disconnectSession(sessionId) {

@@ -35,6 +35,7 @@ export class MailService {
       dnsTimeout: SMTP_TIMEOUT_MS,
     };
     this.from = settings.MAIL_FROM;
+    this.publicUrl = settings.PUBLIC_URL;
     this.unpooledTransport = createTransport(options);
     this.pooledTransport = createTransport({
       ...options,
@@ -61,7 +62,7 @@ export class MailService {
       subject,
       headers,
       text: renderText(content),
-      html: renderHtml(content),
+      html: renderHtml(content, this.publicUrl),
     };
     await transport.sendMail(message).catch((error) => {
       throw new MailError(error);

@@ -7,8 +7,8 @@ const defineVerificationTemplate = (title, message, isStillTrue) => ({
   kind: 'verification',
   getTitle: () => title,
   message,
-  getQuote: ({ recipient }) =>
-    recipient.verifierNote && { label: 'From our team', value: recipient.verifierNote },
+  getDetails: ({ recipient }) =>
+    recipient.verifierNote ? [{ label: 'From our team', value: recipient.verifierNote }] : [],
   isStillTrue,
 });
 

@@ -12,6 +12,11 @@ import { PUSH_GATEWAY } from './push.gateway.js';
 
 const ALWAYS_EMAILED_KINDS = ['confirmed', 'cancelled', 'withdrawn', 'verification'];
 
+function isStillTrue(context, now) {
+  const hasLostJobAccess = context.job !== null && context.recipient.status !== 'verified';
+  return !hasLostJobAccess && TEMPLATES[context.template].isStillTrue(context, now);
+}
+
 const needsPush = ({ recipient, pushStatus }) => recipient.notifyPush && pushStatus === null;
 
 function needsEmail({ kind, recipient, pushStatus, emailStatus }) {
@@ -84,7 +89,7 @@ export class DeliveryService {
   async #listStillTrue(notificationIds) {
     const contexts = await this.contextRepository.listForDelivery(notificationIds);
     const now = this.clock.getCurrentTime();
-    return contexts.filter((context) => TEMPLATES[context.template].isStillTrue(context, now));
+    return contexts.filter((context) => isStillTrue(context, now));
   }
 
   async #sendPush(context) {

@@ -12,15 +12,6 @@ const APP_URL = 'fantail://';
 const PageEndpoint = (summary) =>
   Endpoint({ summary, access: Access.PUBLIC, contentType: 'text/html' });
 
-function renderOpenAppPage(response, url) {
-  response.set('Refresh', `0; url=${url}`);
-  return renderHtml({
-    heading: 'Opening Fantail',
-    paragraphs: ['If nothing happens, tap the button on a phone that has Fantail installed.'],
-    action: { label: 'Open Fantail', url },
-  });
-}
-
 /** The web pages that links in emails lead to. */
 @Controller()
 @Dependencies(EmailLinks, InboxService)
@@ -34,14 +25,14 @@ export class EmailLinksController {
   @PageEndpoint('Open the app')
   @Bind(Res({ passthrough: true }))
   openApp(response) {
-    return renderOpenAppPage(response, APP_URL);
+    return this.#renderOpenAppPage(response, APP_URL);
   }
 
   @Get('open/jobs/:id')
   @PageEndpoint('Open a job in the app')
   @Bind(IdParams(), Res({ passthrough: true }))
   openJob({ id }, response) {
-    return renderOpenAppPage(response, `${APP_URL}jobs/${id}`);
+    return this.#renderOpenAppPage(response, `${APP_URL}jobs/${id}`);
   }
 
   // Changes nothing, because mail scanners follow links.
@@ -50,7 +41,7 @@ export class EmailLinksController {
   @Bind(Query({ schema: unsubscribeQuerySchema }))
   getUnsubscribePage({ token }) {
     const url = this.emailLinks.getUnsubscribeUrl(this.emailLinks.verifyUnsubscribeToken(token));
-    return renderHtml({
+    return this.#renderPage({
       heading: 'Stop new job emails?',
       paragraphs: [
         'You’ll still see new jobs in Fantail, and hear about invitations and bookings.',
@@ -64,10 +55,23 @@ export class EmailLinksController {
   @Bind(Query({ schema: unsubscribeQuerySchema }))
   async unsubscribeFromNewJobs({ token }) {
     await this.inboxService.unsubscribeFromNewJobs(this.emailLinks.verifyUnsubscribeToken(token));
-    return renderHtml({
+    return this.#renderPage({
       heading: 'New job emails are off',
       paragraphs: ['You can turn them back on from your profile in Fantail.'],
       action: { label: 'Open Fantail', url: APP_URL },
     });
+  }
+
+  #renderOpenAppPage(response, url) {
+    response.set('Refresh', `0; url=${url}`);
+    return this.#renderPage({
+      heading: 'Opening Fantail',
+      paragraphs: ['If nothing happens, tap the button on a phone that has Fantail installed.'],
+      action: { label: 'Open Fantail', url },
+    });
+  }
+
+  #renderPage(content) {
+    return renderHtml(content, this.emailLinks.publicUrl);
   }
 }

@@ -10,8 +10,10 @@ const hasApplicationState =
 
 const isQuestionVisible = ({ question }) => !question.hidden;
 
-const getReason = ({ application }) =>
-  application.reason && { label: 'Reason given', value: application.reason };
+const getVisibleQuestionText = ({ question }) => (question.hidden ? null : question.text);
+
+const getReasonDetails = ({ application }) =>
+  application.reason ? [{ label: 'Reason given', value: application.reason }] : [];
 
 export const TEACHER_TEMPLATES = {
   new_job: {
@@ -54,7 +56,7 @@ export const TEACHER_TEMPLATES = {
     kind: 'withdrawn',
     getTitle: () => 'You’re no longer booked',
     message: 'They’ve released you from the rest of this job.',
-    getQuote: getReason,
+    getDetails: getReasonDetails,
     isStillTrue: hasApplicationState('withdrawn'),
   },
   booking_reminder: {
@@ -67,7 +69,11 @@ export const TEACHER_TEMPLATES = {
     kind: 'answered',
     getTitle: () => 'Your question was answered',
     message: 'The answer is on the job’s question board too.',
-    getQuote: ({ question }) => ({ label: question.text, value: question.answer }),
+    getBody: getVisibleQuestionText,
+    getDetails: ({ question }) => [
+      { label: 'You asked', value: question.text },
+      { label: 'Answer', value: question.answer },
+    ],
     isStillTrue: isQuestionVisible,
   },
 };
@@ -95,7 +101,7 @@ export const ADMIN_TEMPLATES = {
     kind: 'declined',
     getTitle: ({ teacherName }) => `${teacherName} declined`,
     message: 'We’ve refreshed your shortlist with the next best matches.',
-    getQuote: getReason,
+    getDetails: getReasonDetails,
     isStillTrue: (context, now) =>
       isJobOpen(context, now) && context.application.state === 'declined',
   },
@@ -103,7 +109,7 @@ export const ADMIN_TEMPLATES = {
     kind: 'withdrawn',
     getTitle: ({ teacherName }) => `${teacherName} is no longer available`,
     message: 'Their application is withdrawn. You can invite someone else from your shortlist.',
-    getQuote: getReason,
+    getDetails: getReasonDetails,
     isStillTrue: (context, now) =>
       isJobOpen(context, now) && context.application.state === 'withdrawn',
   },
@@ -111,7 +117,7 @@ export const ADMIN_TEMPLATES = {
     kind: 'withdrawn',
     getTitle: ({ teacherName }) => `${teacherName} is no longer booked`,
     message: 'The job is open again for the remaining hours, with a new shortlist ready to invite.',
-    getQuote: getReason,
+    getDetails: getReasonDetails,
     isStillTrue: isJobOpen,
   },
   open_job_reminder: {
@@ -124,7 +130,8 @@ export const ADMIN_TEMPLATES = {
     kind: 'question',
     getTitle: () => 'New question',
     message: 'Answer once in Fantail, and every reliever who opens the job will see it.',
-    getQuote: ({ question }) => ({ label: 'Question', value: question.text }),
+    getBody: getVisibleQuestionText,
+    getDetails: ({ question }) => [{ label: 'Question', value: question.text }],
     isStillTrue: isQuestionVisible,
   },
 };

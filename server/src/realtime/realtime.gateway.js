@@ -80,7 +80,13 @@ export class RealtimeGateway {
 
   async #watchJobs(socket, request, acknowledge) {
     const requestedIds = watchRequestSchema.parse(request).jobIds;
-    const jobs = await this.jobsService.listReadableRows(socket.data.account, requestedIds);
+    // Authenticates again: a revocation during the handshake finds the socket in no room yet.
+    const { account } = await this.#authenticateSocket(socket);
+    if (!account) {
+      socket.disconnect(true);
+      return;
+    }
+    const jobs = await this.jobsService.listReadableRows(account, requestedIds);
     const jobIds = jobs.map(({ id }) => id);
     [...socket.rooms].filter(isJobRoom).forEach((room) => socket.leave(room));
     socket.join(jobIds.map(getJobRoom));
