@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, notExists, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, notExists, notInArray } from 'drizzle-orm';
 
 import { ACTIVE_JOB_STATES } from '../common/enums.js';
 import { Repository } from '../database/repository.js';
@@ -50,7 +50,6 @@ export class PurgeRepository extends Repository {
     }
     await this.updateRows(applications, eq(applications.teacherId, userId), { reason: null });
     await this.updateRows(auditEntries, eq(auditEntries.subjectId, userId), { note: null });
-    await this.#clearAuthoredText(userId);
     await this.updateRows(users, eq(users.id, userId), {
       displayName: null,
       phone: null,
@@ -74,18 +73,48 @@ export class PurgeRepository extends Repository {
     await this.orm
       .delete(teacherPreferences)
       .where(eq(teacherPreferences.organisationId, organisationId));
-    await this.updateRows(organisations, isOrganisation, { address: '', arrivalInstructions: '' });
+    await this.updateRows(organisations, isOrganisation, {
+      licenceNo: '',
+      address: '',
+      arrivalInstructions: '',
+    });
     const ownJobs = this.orm.select().from(jobs).where(eq(jobs.organisationId, organisationId));
     await this.orm.delete(organisations).where(and(isOrganisation, notExists(ownJobs)));
   }
 
-  /** An admin's notes and answers can name them. Those on jobs that colleagues still run are kept. */
-  async #clearAuthoredText(userId) {
+  /** A release's reason can name its author, who is not recorded, so all of them are cleared. */
+  async clearReleaseReasons(organisationId) {
+    const jobIds = this.orm
+      .select({ id: jobs.id })
+      .from(jobs)
+      .where(eq(jobs.organisationId, organisationId));
+    const isRelease = and(
+      eq(applications.withdrawalCause, 'released'),
+      inArray(applications.jobId, jobIds),
+    );
+    await this.updateRows(applications, isRelease, { reason: null });
+  }
+
+  /** Notes and answers can name their author. Those of an active job stay until it has finished. */
+  async clearDeletedAuthorsText() {
+    const deletedUserIds = this.orm
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.status, 'deleted'));
     const isFinished = notInArray(jobs.state, ACTIVE_JOB_STATES);
-    await this.updateRows(jobs, and(eq(jobs.createdBy, userId), isFinished), { notes: '' });
     const finishedJobIds = this.orm.select({ id: jobs.id }).from(jobs).where(isFinished);
+    await this.updateRows(
+      jobs,
+      and(inArray(jobs.createdBy, deletedUserIds), isFinished, ne(jobs.notes, '')),
+      { notes: '' },
+    );
     await this.orm
       .delete(questions)
-      .where(and(eq(questions.answeredBy, userId), inArray(questions.jobId, finishedJobIds)));
+      .where(
+        and(
+          inArray(questions.answeredBy, deletedUserIds),
+          inArray(questions.jobId, finishedJobIds),
+        ),
+      );
   }
 }

@@ -28,9 +28,11 @@ export class PurgeService {
         const { organisation } = await this.usersRepository.lockProfile(userId);
         await this.purgeRepository.purgeUser(userId, this.clock.getCurrentTime());
         if (organisation) {
+          await this.purgeRepository.clearReleaseReasons(organisation.id);
           await this.purgeRepository.purgeOrganisationWithoutMembers(organisation.id);
         }
       });
     }
+    await this.purgeRepository.clearDeletedAuthorsText();
   }
 }

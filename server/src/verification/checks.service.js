@@ -23,6 +23,14 @@ function hasEvidence({ kind, fileId, vetReference }, role) {
   return kind === 'registration' || Boolean(fileId) || (isReferenceEnough && Boolean(vetReference));
 }
 
+/** A police vet is dated by its result, and every other check by its latest decision. */
+function getDefaultCheckDate({ kind, checkedAt }, result, today) {
+  if (kind !== 'police_vet') {
+    return today;
+  }
+  return checkedAt ?? (result === 'pass' ? today : null);
+}
+
 @Injectable()
 @Dependencies(
   ChecksRepository,
@@ -75,6 +83,7 @@ export class ChecksService {
         });
       }
       if (outcome.result === 'pass' && check.isReplacement) {
+        await this.usersRepository.updateUser(userId, { verifierNote: null });
         await this.notificationsService.notifyUsers([userId], 'police_vet_renewed');
       }
     });
@@ -84,9 +93,9 @@ export class ChecksService {
     const now = this.clock.getCurrentTime();
     const today = getZonedDate(now);
     const { result } = outcome;
-    const vetReference = outcome.vetReference || check.vetReference;
-    const checkedAt = outcome.checkedAt ?? check.checkedAt ?? today;
-    if (checkedAt > today) {
+    const vetReference = (outcome.vetReference ?? check.vetReference) || null;
+    const checkedAt = outcome.checkedAt ?? getDefaultCheckDate(check, result, today);
+    if (checkedAt && checkedAt > today) {
       throw new FieldError(
         'checkedAt',
         `checkedAt ${checkedAt} is after ${today}`,

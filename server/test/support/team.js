@@ -1,0 +1,17 @@
+import { readBody, readItems } from './api-client.js';
+import { buildAdminRequest } from './onboarding.js';
+
+export const sendTeamInvitation = (admin, email) =>
+  admin.api.post('/team/invitations').send({ email });
+
+export const inviteColleague = (admin, email) => readBody(sendTeamInvitation(admin, email));
+
+export const listTeamInvitations = (admin) => readItems(admin.api.get('/team/invitations'));
+
+export const listTeamMembers = (admin) => readItems(admin.api.get('/team/members'));
+
+/** Resolves to the response. */
+export const acceptTeamInvitation = async (user, invitation, values) =>
+  user.api
+    .post(`/team/invitations/${invitation.id}/accept`)
+    .send(await buildAdminRequest(user, values));
