@@ -40,7 +40,7 @@ const ChangesCard = ({ review }) => {
         style={styles.title}
       />
       {Object.entries(review.pendingChanges).map(([field, requestedValue]) => (
-        <View key={field} accessible style={styles.change}>
+        <View key={field} accessible role="group" style={styles.change}>
           <Text variant="labelStrong" color="textMuted">
             {formatFieldName(field)}
           </Text>
