@@ -31,6 +31,12 @@ export async function openSocket({ url }, user) {
     forceNew: true,
     reconnectionDelay: 50,
   });
+  // The app retries after this refusal, which Socket.IO's own reconnection does not.
+  socket.on('connect_error', ({ message }) => {
+    if (message === 'service_unavailable') {
+      socket.connect();
+    }
+  });
   onTestFinished(() => socket.disconnect());
   await waitUntilReachable(socket, user);
   return socket;
