@@ -1,3 +1,4 @@
 // Preloaded with `node --import`, so that Node runs the decorated sources without a build.
-process.env.SWCRC = 'true';
-await import('@swc-node/register/esm-register');
+import { register } from 'node:module';
+
+register('./swc-hooks.js', import.meta.url);

@@ -28,7 +28,7 @@ class TestServer {
   mailCatcher = new MailCatcher();
   logLines = [];
 
-  async start(templateUrl, { PushGateway = FakePushGateway } = {}) {
+  async start(templateUrl, { PushGateway = FakePushGateway, configureApp } = {}) {
     await this.mailCatcher.start();
     this.settings = parseSettings({
       ...readDevelopmentEnvironment(),
@@ -40,6 +40,7 @@ class TestServer {
     });
     const logger = createLogger('info', { write: (line) => this.logLines.push(line) });
     this.app = await createApp({ settings: this.settings, logger, clock: this.clock, PushGateway });
+    configureApp?.(this.app);
     await this.app.listen(0, '127.0.0.1');
     this.url = await this.app.getUrl();
     this.orm = this.app.get(Database).orm;
