@@ -6,14 +6,26 @@ import { getButton, getControl, getHeading, getTab, getText } from './support/co
 import { test } from './support/fixtures.js';
 import { expectAlert, getJobCard, openProfileLink } from './support/jobScreens.js';
 import { expectEmail } from './support/mail.js';
-import { applyForJob, bookTeacher, createAdmin, createTeacher, publishJob, reloadApplication } from './support/server.js';
+import {
+  applyForJob,
+  bookTeacher,
+  createAdmin,
+  createTeacher,
+  publishJob,
+  reloadApplication,
+} from './support/server.js';
 
 async function downloadHoursCsv(page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share CSV').tap()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Share CSV').tap(),
+  ]);
   return readFile(await download.path(), 'utf8');
 }
 
-test('acceptance check 7: an accepted invitation gives the provider a Confirm button', async ({ openApp }) => {
+test('acceptance check 7: an accepted invitation gives the provider a Confirm button', async ({
+  openApp,
+}) => {
   const admin = await createAdmin();
   const teacher = await createTeacher({ displayName: 'Aroha' });
   await publishJob(admin);
@@ -30,7 +42,9 @@ test('acceptance check 7: an accepted invitation gives the provider a Confirm bu
   await expect(getButton(adminPage, 'Confirm Aroha')).toBeEnabled();
 });
 
-test('acceptance check 8: confirming one of two applicants fills the job and notifies both', async ({ openApp }) => {
+test('acceptance check 8: confirming one of two applicants fills the job and notifies both', async ({
+  openApp,
+}) => {
   const admin = await createAdmin();
   const confirmedTeacher = await createTeacher({ displayName: 'Aroha' });
   const otherTeacher = await createTeacher({ displayName: 'Ben' });
@@ -52,11 +66,21 @@ test('acceptance check 8: confirming one of two applicants fills the job and not
   await expectAlert(await openApp(otherTeacher), 'This job has been filled');
 });
 
-test('after a withdrawal on day one of three, the export credits each teacher with their days', async ({ openApp, setTime }) => {
+test('after a withdrawal on day one of three, the export credits each teacher with their days', async ({
+  openApp,
+  setTime,
+}) => {
   const admin = await createAdmin();
-  const firstTeacher = await createTeacher({ displayName: 'Mere Tāwhiri', registrationNo: '111111' });
+  const firstTeacher = await createTeacher({
+    displayName: 'Mere Tāwhiri',
+    registrationNo: '111111',
+  });
   const secondTeacher = await createTeacher({ displayName: 'Ben Cole', registrationNo: '222222' });
-  const job = await publishJob(admin, { startDate: '2027-02-09', endDate: '2027-02-11', hourlyRateCents: 3650 });
+  const job = await publishJob(admin, {
+    startDate: '2027-02-09',
+    endDate: '2027-02-11',
+    hourlyRateCents: 3650,
+  });
   await bookTeacher(admin, job, firstTeacher);
   await setTime('2027-02-09T17:00:00+13:00');
 

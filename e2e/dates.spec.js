@@ -7,11 +7,19 @@ import { bookTeacher, createAdmin, createTeacher, publishJob } from './support/s
 
 const DEFAULT_DATE_CASES = [
   { label: '6:15 am', time: '06:15', expectedOption: 'Today', expectedDate: 'Thursday 4 February' },
-  { label: '11:30 pm', time: '23:30', expectedOption: 'Tomorrow', expectedDate: 'Friday 5 February' },
+  {
+    label: '11:30 pm',
+    time: '23:30',
+    expectedOption: 'Tomorrow',
+    expectedDate: 'Friday 5 February',
+  },
 ];
 
 for (const { label, time, expectedOption, expectedDate } of DEFAULT_DATE_CASES) {
-  test(`at ${label} on Thursday in Auckland, a new job is for ${expectedDate}`, async ({ openApp, setTime }) => {
+  test(`at ${label} on Thursday in Auckland, a new job is for ${expectedDate}`, async ({
+    openApp,
+    setTime,
+  }) => {
     await setTime(`2027-02-04T${time}:00+13:00`);
     const page = await openApp(await createAdmin());
 
@@ -22,7 +30,10 @@ for (const { label, time, expectedOption, expectedDate } of DEFAULT_DATE_CASES) 
   });
 }
 
-test('a job that is tomorrow at 11:30 pm becomes today at midnight in Auckland', async ({ openApp, setTime }) => {
+test('a job that is tomorrow at 11:30 pm becomes today at midnight in Auckland', async ({
+  openApp,
+  setTime,
+}) => {
   await setTime('2027-02-04T23:30:00+13:00');
   await publishJob(await createAdmin(), { startDate: '2027-02-05' });
   const page = await openApp(await createTeacher());
@@ -37,15 +48,27 @@ test('a job that is tomorrow at 11:30 pm becomes today at midnight in Auckland',
 // From 8:00 pm to 7:30 am is 11 h 30 min on any other night.
 const DAYLIGHT_SAVING_CASES = [
   { change: 'ends', now: '2027-04-03T20:00:00+13:00', startDate: '2027-04-04', expectedHours: 12 },
-  { change: 'starts', now: '2027-09-25T20:00:00+12:00', startDate: '2027-09-26', expectedHours: 10 },
+  {
+    change: 'starts',
+    now: '2027-09-25T20:00:00+12:00',
+    startDate: '2027-09-26',
+    expectedHours: 10,
+  },
 ];
 
 for (const { change, now, startDate, expectedHours } of DAYLIGHT_SAVING_CASES) {
-  test(`a booking keeps its wall-clock hours on the day that daylight saving ${change}`, async ({ openApp, setTime }) => {
+  test(`a booking keeps its wall-clock hours on the day that daylight saving ${change}`, async ({
+    openApp,
+    setTime,
+  }) => {
     await setTime(now);
     const admin = await createAdmin();
     const teacher = await createTeacher();
-    await bookTeacher(admin, await publishJob(admin, { startDate, dailyStart: '07:30', dailyEnd: '15:30' }), teacher);
+    await bookTeacher(
+      admin,
+      await publishJob(admin, { startDate, dailyStart: '07:30', dailyEnd: '15:30' }),
+      teacher,
+    );
     const page = await openApp(teacher);
 
     await getTab(page, 'My bookings').tap();

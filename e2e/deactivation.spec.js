@@ -3,13 +3,29 @@ import { expect } from '@playwright/test';
 import { getButton, getHeading, getTab, getText, getTextbox } from './support/controls.js';
 import { test } from './support/fixtures.js';
 import { getJobCard, openProfileLink, postJob } from './support/jobScreens.js';
-import { openReview, signInAsNewVerifier, signUpProvider, signUpTeacher, verifyPerson } from './support/joiningScreens.js';
+import {
+  openReview,
+  signInAsNewVerifier,
+  signUpProvider,
+  signUpTeacher,
+  verifyPerson,
+} from './support/joiningScreens.js';
 import { createTeacher } from './support/server.js';
 
-test('acceptance check 11: deletion signs the teacher out and removes her from shortlists', async ({ openApp }) => {
+test('acceptance check 11: deletion signs the teacher out and removes her from shortlists', async ({
+  openApp,
+}) => {
   const teacher = { email: 'mere@example.com', displayName: 'Mere Tāwhiri' };
-  const admin = { email: 'sina@example.com', displayName: 'Sina Leota', organisationName: 'Tūī Kindy' };
-  const [teacherPage, adminPage, verifierPage] = await Promise.all([openApp(), openApp(), openApp()]);
+  const admin = {
+    email: 'sina@example.com',
+    displayName: 'Sina Leota',
+    organisationName: 'Tūī Kindy',
+  };
+  const [teacherPage, adminPage, verifierPage] = await Promise.all([
+    openApp(),
+    openApp(),
+    openApp(),
+  ]);
   await signUpTeacher(teacherPage, teacher);
   await signUpProvider(adminPage, admin);
   await signInAsNewVerifier(verifierPage);
@@ -24,7 +40,9 @@ test('acceptance check 11: deletion signs the teacher out and removes her from s
 
   await expect(getHeading(teacherPage, 'Sign in or join')).toBeVisible();
   await getJobCard(adminPage).tap();
-  await expect(getText(adminPage, 'No matches yet — the job is visible to local relievers.')).toBeVisible();
+  await expect(
+    getText(adminPage, 'No matches yet — the job is visible to local relievers.'),
+  ).toBeVisible();
   await expect(getText(adminPage, 'Mere Tāwhiri')).toBeHidden();
 });
 

@@ -2,14 +2,24 @@ import { expect } from '@playwright/test';
 
 import { getButton, getHeading, getTab, getText, getTextbox } from './support/controls.js';
 import { test } from './support/fixtures.js';
-import { openReview, passIdAndPoliceVet, signInAsNewVerifier, signUpColleague, signUpProvider, signUpTeacher, verifyPerson } from './support/joiningScreens.js';
+import {
+  openReview,
+  passIdAndPoliceVet,
+  signInAsNewVerifier,
+  signUpColleague,
+  signUpProvider,
+  signUpTeacher,
+  verifyPerson,
+} from './support/joiningScreens.js';
 import { postJob } from './support/jobScreens.js';
 import { expectEmail } from './support/mail.js';
 import { createAdmin } from './support/server.js';
 
 const TEACHER = { email: 'mere@example.com', displayName: 'Mere Tāwhiri' };
 
-test('acceptance check 1: a new teacher waits on Pending, with no Jobs tab', async ({ openApp }) => {
+test('acceptance check 1: a new teacher waits on Pending, with no Jobs tab', async ({
+  openApp,
+}) => {
   const page = await openApp();
 
   await signUpTeacher(page, TEACHER);
@@ -19,7 +29,9 @@ test('acceptance check 1: a new teacher waits on Pending, with no Jobs tab', asy
   await expect(getTab(page, 'Jobs')).toBeHidden();
 });
 
-test('acceptance check 2: approval alerts the teacher and opens the Jobs tab', async ({ openApp }) => {
+test('acceptance check 2: approval alerts the teacher and opens the Jobs tab', async ({
+  openApp,
+}) => {
   const teacherPage = await openApp();
   await signUpTeacher(teacherPage, TEACHER);
   const verifierPage = await openApp();
@@ -36,7 +48,11 @@ test('acceptance check 2: approval alerts the teacher and opens the Jobs tab', a
 });
 
 test('a new provider can post jobs once a verifier approves', async ({ openApp }) => {
-  const admin = { email: 'sina@example.com', displayName: 'Sina Leota', organisationName: 'Tūī Street Kindergarten' };
+  const admin = {
+    email: 'sina@example.com',
+    displayName: 'Sina Leota',
+    organisationName: 'Tūī Street Kindergarten',
+  };
   const adminPage = await openApp();
   await signUpProvider(adminPage, admin);
   const verifierPage = await openApp();
@@ -50,8 +66,14 @@ test('a new provider can post jobs once a verifier approves', async ({ openApp }
 });
 
 test('an invited colleague joins the team, pending their own verification', async ({ openApp }) => {
-  const colleague = { email: 'hemi@example.com', displayName: 'Hēmi O’Connor', organisationName: 'Tūī Street Kindergarten' };
-  const adminPage = await openApp(await createAdmin({ organisation: { name: colleague.organisationName } }));
+  const colleague = {
+    email: 'hemi@example.com',
+    displayName: 'Hēmi O’Connor',
+    organisationName: 'Tūī Street Kindergarten',
+  };
+  const adminPage = await openApp(
+    await createAdmin({ organisation: { name: colleague.organisationName } }),
+  );
   await getTab(adminPage, 'Team').tap();
   await getButton(adminPage, 'Invite a colleague').tap();
   await getTextbox(adminPage, 'Colleague’s email').fill(colleague.email);

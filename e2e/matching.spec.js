@@ -7,7 +7,9 @@ import { expectEmail, listEmailSubjects } from './support/mail.js';
 import { createAdmin, createTeacher, listNotifications } from './support/server.js';
 import { waitForQueuedTasks } from './support/tasks.js';
 
-test('acceptance check 5: only a teacher whose radius reaches the job is shortlisted and notified', async ({ openApp }) => {
+test('acceptance check 5: only a teacher whose radius reaches the job is shortlisted and notified', async ({
+  openApp,
+}) => {
   const nearTeacher = await createTeacher({ displayName: 'Aroha', distanceKm: 4, radiusKm: 10 });
   const farTeacher = await createTeacher({ displayName: 'Ben', distanceKm: 30, radiusKm: 10 });
   const page = await openApp(await createAdmin());
@@ -22,7 +24,9 @@ test('acceptance check 5: only a teacher whose radius reaches the job is shortli
   expect(await listNotifications(farTeacher)).toEqual([]);
 });
 
-test('acceptance check 6: a job that requires a qualification excludes an unqualified teacher', async ({ openApp }) => {
+test('acceptance check 6: a job that requires a qualification excludes an unqualified teacher', async ({
+  openApp,
+}) => {
   await createTeacher({ displayName: 'Aroha', qualified: true, distanceKm: 8 });
   await createTeacher({ displayName: 'Ben', qualified: false, distanceKm: 1 });
   const page = await openApp(await createAdmin());
@@ -32,7 +36,9 @@ test('acceptance check 6: a job that requires a qualification excludes an unqual
   await expect(getInviteButtons(page)).toHaveAccessibleName('Invite Aroha');
 });
 
-test('Thursday to Tuesday over Waitangi weekend matches a teacher who never works Mondays', async ({ openApp }) => {
+test('Thursday to Tuesday over Waitangi weekend matches a teacher who never works Mondays', async ({
+  openApp,
+}) => {
   const teacher = await createTeacher({ displayName: 'Aroha', availableDays: [2, 3, 4, 5] });
   const adminPage = await openApp(await createAdmin());
 
@@ -44,7 +50,9 @@ test('Thursday to Tuesday over Waitangi weekend matches a teacher who never work
   await expect(getText(teacherPage, 'Thu 4, Fri 5 and Tue 9 Feb')).toBeVisible();
 });
 
-test('a teacher who is away next Wednesday is matched only for the Wednesday after', async ({ openApp }) => {
+test('a teacher who is away next Wednesday is matched only for the Wednesday after', async ({
+  openApp,
+}) => {
   const teacherPage = await openApp(await createTeacher({ displayName: 'Aroha' }));
   const adminPage = await openApp(await createAdmin());
   await openProfileLink(teacherPage, 'Availability');

@@ -9,7 +9,9 @@ import { API_URL } from './support/webExport.js';
 
 const OFFLINE_BANNER_TEXT = /^Offline · saved at 6:1\d am$/;
 
-test('acceptance check 10: offline, cached jobs show under the banner and Apply is disabled', async ({ openApp }) => {
+test('acceptance check 10: offline, cached jobs show under the banner and Apply is disabled', async ({
+  openApp,
+}) => {
   await publishJob(await createAdmin());
   const page = await openApp(await createTeacher());
   await expect(getJobCard(page)).toBeVisible();

@@ -20,7 +20,9 @@ test('acceptance check 3: a job is open after exactly three screens', async ({ o
   await expect(getText(page, /^Open$/)).toBeVisible();
 });
 
-test('acceptance check 4: an end date before the start date shows an error and disables Next', async ({ openApp }) => {
+test('acceptance check 4: an end date before the start date shows an error and disables Next', async ({
+  openApp,
+}) => {
   const page = await openApp(await createAdmin());
   await getButton(page, 'New job').tap();
 

@@ -15,7 +15,9 @@ const listTextsFromTop = (elements) =>
 const expectVerticalOrder = (locator, expectedTexts) =>
   expect.poll(() => locator.evaluateAll(listTextsFromTop)).toEqual(expectedTexts);
 
-test('acceptance check 9: an answer notifies the asker, and shows first once pinned', async ({ openApp }) => {
+test('acceptance check 9: an answer notifies the asker, and shows first once pinned', async ({
+  openApp,
+}) => {
   const admin = await createAdmin();
   const teacher = await createTeacher();
   const otherTeacher = await createTeacher();
@@ -33,7 +35,9 @@ test('acceptance check 9: an answer notifies the asker, and shows first once pin
   await getButton(adminPage, 'Answer').tap();
   await getTextbox(adminPage, 'Your answer').fill('Behind the hall.');
   await getButton(adminPage, 'Send answer').tap();
-  await readBody(otherTeacher.api.post(`/jobs/${job.id}/questions`).send({ text: 'Is lunch provided?' }));
+  await readBody(
+    otherTeacher.api.post(`/jobs/${job.id}/questions`).send({ text: 'Is lunch provided?' }),
+  );
   await expectVerticalOrder(questions, ['Is lunch provided?', 'Where can I park?']);
   await getButton(adminPage, 'Pin').tap();
 

@@ -32,7 +32,10 @@ test('an open job says that someone else got it, with no refresh', async ({ open
 
 test('pressing a push notification opens its job', async ({ openApp }) => {
   const page = await openApp(await createTeacher({ distanceKm: 4 }));
-  await Promise.all([page.waitForResponse('**/push-token'), getButton(page, 'Turn on notifications').tap()]);
+  await Promise.all([
+    page.waitForResponse('**/push-token'),
+    getButton(page, 'Turn on notifications').tap(),
+  ]);
   await publishJob(await createAdmin(), { notes: 'Bring a sunhat.' });
 
   await page.getByRole('button', { name: 'Notification: New job 4.0 km away' }).tap();

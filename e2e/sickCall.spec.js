@@ -44,8 +44,13 @@ test('five taps from Jobs send the invitations for this morning', async ({ openA
   }
 });
 
-test('of two simultaneous acceptances with autoConfirm, one is booked and the other is told', async ({ openApp }) => {
-  const teachers = [await createTeacher({ displayName: 'Aroha' }), await createTeacher({ displayName: 'Ben' })];
+test('of two simultaneous acceptances with autoConfirm, one is booked and the other is told', async ({
+  openApp,
+}) => {
+  const teachers = [
+    await createTeacher({ displayName: 'Aroha' }),
+    await createTeacher({ displayName: 'Ben' }),
+  ];
   const adminPage = await openApp(await createAdmin());
   await postJob(adminPage, { autoConfirm: true });
   await getButton(adminPage, 'Invite all').tap();
@@ -56,7 +61,9 @@ test('of two simultaneous acceptances with autoConfirm, one is booked and the ot
   await Promise.all(teacherPages.map((page) => getButton(page, 'Accept').tap()));
 
   const bookedTitle = await getHeading(adminPage, /^(Aroha|Ben) is booked$/).textContent();
-  const [bookedPage, otherPage] = bookedTitle.startsWith('Aroha') ? teacherPages : teacherPages.toReversed();
+  const [bookedPage, otherPage] = bookedTitle.startsWith('Aroha')
+    ? teacherPages
+    : teacherPages.toReversed();
   await expect(getText(bookedPage, 'You’re booked')).toBeVisible();
   await expect(getText(otherPage, 'Someone else got this one')).toBeVisible();
 });

@@ -27,4 +27,3 @@ export async function openNextStep(page, heading) {
   await getButton(page, 'Next').tap();
   await expect(getHeading(page, heading)).toBeVisible();
 }
-

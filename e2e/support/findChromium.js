@@ -9,11 +9,13 @@ const listPathCandidates = () =>
   );
 
 export function findChromium() {
-  const { CHROMIUM_PATH } = process.env;
-  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : listPathCandidates()).find(existsSync);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const executablePath = (configuredPath ? [configuredPath] : listPathCandidates()).find(
+    existsSync,
+  );
   if (!executablePath) {
     throw new Error(
-      `Cannot find Chromium ${CHROMIUM_PATH ? `at CHROMIUM_PATH=${CHROMIUM_PATH}` : 'on PATH'}.\n` +
+      `Cannot find Chromium ${configuredPath ? `at CHROMIUM_PATH=${configuredPath}` : 'on PATH'}.\n` +
         'Install it, or set CHROMIUM_PATH to the executable of Chromium or Google Chrome.',
     );
   }

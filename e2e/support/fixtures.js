@@ -39,6 +39,7 @@ const listServerErrors = () =>
 export const test = baseTest.extend({
   /** Each worker runs its own server, with its own database and SMTP catcher. */
   serverUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
       await server.start(process.env.E2E_TEMPLATE_URL, {
         PushGateway: SocketPushGateway,

@@ -27,7 +27,10 @@ export async function chooseDates(page, startDate, endDate) {
 }
 
 /** Goes from the provider's Jobs tab to the new job's shortlist. Omitted values keep their defaults. */
-export async function postJob(page, { startDate, endDate = startDate, qualifiedRequired, autoConfirm } = {}) {
+export async function postJob(
+  page,
+  { startDate, endDate = startDate, qualifiedRequired, autoConfirm } = {},
+) {
   await getButton(page, 'New job').tap();
   if (startDate) await chooseDates(page, startDate, endDate);
   await openNextStep(page, 'Who will they be teaching?');

@@ -1,10 +1,19 @@
 import { expect } from '@playwright/test';
 
-import { getButton, getControl, getHeading, getTextbox, openNextStep, pickDate } from './controls.js';
+import {
+  getButton,
+  getControl,
+  getHeading,
+  getTextbox,
+  openNextStep,
+  pickDate,
+} from './controls.js';
 import { createVerifier, Database, server } from './server.js';
 import { signIn } from './signIn.js';
 
-const PDF_CONTENT = Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n');
+const PDF_CONTENT = Buffer.from(
+  '%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n',
+);
 
 async function chooseRole(page, title) {
   await getControl(page, 'radio', title).tap();
