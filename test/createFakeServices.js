@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { useState } from 'react';
-import { Button, Image, TextInput, View } from 'react-native';
+import { Image, Pressable, TextInput, View } from 'react-native';
 
 /** Type the value into the field labelled `title`, then press Done. */
 const FakeDateTimePicker = ({ title, value, onConfirm, onCancel }) => {
@@ -10,8 +10,8 @@ const FakeDateTimePicker = ({ title, value, onConfirm, onCancel }) => {
   return (
     <View testID="date-time-picker">
       <TextInput testID="date-time-value" aria-label={title} value={text} onChangeText={setText} />
-      <Button title="Cancel" aria-label="Cancel" onPress={() => onCancel()} />
-      <Button title="Done" aria-label="Done" onPress={() => onConfirm(text)} />
+      <Pressable role="button" aria-label="Cancel" onPress={() => onCancel()} />
+      <Pressable role="button" aria-label="Done" onPress={() => onConfirm(text)} />
     </View>
   );
 };
@@ -19,7 +19,7 @@ const FakeDateTimePicker = ({ title, value, onConfirm, onCancel }) => {
 const FakeImageViewer = ({ uri, onClose }) => (
   <View>
     <Image aria-label="Enlarged image" source={{ uri }} />
-    <Button title="Close" aria-label="Close" onPress={() => onClose()} />
+    <Pressable role="button" aria-label="Close" onPress={() => onClose()} />
   </View>
 );
 
