@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
+import { jobs } from '../../src/database/tables/index.js';
 import { countStatuses, readBody, readItems } from '../support/api-client.js';
 import { buildJobRequest, cancelJob, getJob, publishJob } from '../support/jobs.js';
-import { createAdmin, createTeacher, createTeachers } from '../support/people.js';
+import { createAdmin, createColleague, createTeacher, createTeachers } from '../support/people.js';
 import { setUpServer } from '../support/set-up-server.js';
 import { server } from '../support/test-server.js';
 
@@ -76,6 +79,52 @@ describe('publishing a job', () => {
     const { body } = await otherAdmin.api.post('/jobs').send(buildJobRequest({ id }));
 
     expect(body).toMatchObject({ statusCode: 409, code: 'job_id_reused' });
+  });
+});
+
+describe('the limit of 100 jobs a day', () => {
+  const sendJob = (admin) =>
+    admin.api.post('/jobs').send(buildJobRequest({ startDate: '2027-02-05' }));
+
+  async function createJobs(jobCount) {
+    const admin = await createAdmin();
+    const job = await publishJob(admin);
+    const [row] = await server.orm.select().from(jobs);
+    const copies = Array.from({ length: jobCount - 1 }, () => ({ ...row, id: randomUUID() }));
+    await server.orm.insert(jobs).values(copies);
+    return { admin, job };
+  }
+
+  it('is shared by colleagues who publish at once', async () => {
+    const { admin } = await createJobs(99);
+    const colleague = await createColleague(admin);
+
+    expect(await countStatuses([sendJob(admin), sendJob(colleague)])).toEqual({ 201: 1, 429: 1 });
+  });
+
+  it('says when the next job is allowed', async () => {
+    const { admin } = await createJobs(100);
+
+    server.clock.advanceTime({ hours: 23 });
+
+    expect(await sendJob(admin)).toMatchObject({
+      body: { code: 'job_limit_reached' },
+      headers: { 'retry-after': '3600' },
+    });
+  });
+
+  it('ends after 24 hours', async () => {
+    const { admin } = await createJobs(100);
+
+    server.clock.advanceTime({ hours: 24 });
+
+    expect((await sendJob(admin)).status).toBe(201);
+  });
+
+  it('does not refuse a retry', async () => {
+    const { admin, job } = await createJobs(100);
+
+    expect(await publishJob(admin, { id: job.id })).toEqual(job);
   });
 });
 
