@@ -18,7 +18,7 @@ const DetailRows = ({ user: { displayName, phone, teacher, admin } }) => {
         routeName="EditDetails"
         icon="person"
         title={t('account.sections.details')}
-        subtitle={joinDetails(displayName, phone && formatPhone(phone))}
+        subtitle={phone ? `${displayName}\n${formatPhone(phone)}` : displayName}
       />
       {teacher && (
         <LinkRow
