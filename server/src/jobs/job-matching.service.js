@@ -80,7 +80,7 @@ export class JobMatchingService {
 
   /** Lists those of `teacherIds` who are eligible now, best first. */
   async listMatchesAmong(job, teacherIds) {
-    return this.matchingRepository.listMatches(
+    return this.matchingRepository.listMatchesAmong(
       await this.#getCriteria(job),
       this.clock.getCurrentTime(),
       teacherIds,
@@ -96,10 +96,7 @@ export class JobMatchingService {
       }
       const criteria = await this.#getCriteria(job);
       const excludedIds = await this.shortlistRepository.listExcludedTeacherIds(jobId);
-      const matches = await this.matchingRepository.listMatches(criteria, now);
-      const teacherIds = matches
-        .map(({ teacherId }) => teacherId)
-        .filter((teacherId) => !excludedIds.includes(teacherId));
+      const teacherIds = await this.matchingRepository.listMatchIds(criteria, now, excludedIds);
       const notifiedCount = await this.notificationsService.notifyOfNewJob(jobId, teacherIds);
       const nearbyTeacherIds = await this.matchingRepository.listNearbyTeacherIds(criteria);
       await this.jobEventsService.emitEvent('job:new', job, nearbyTeacherIds);

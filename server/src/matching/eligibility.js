@@ -1,7 +1,7 @@
-import { and, between, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 
 import { getWeekday } from '../common/dates.js';
-import { computeDistanceKm, EARTH_RADIUS_KM } from '../database/expressions.js';
+import { computeDistanceKm } from '../database/expressions.js';
 import {
   availabilityOverrides,
   jobShifts,
@@ -14,7 +14,8 @@ import {
 // teachers being asked about; it never changes a result.
 
 export const MAX_RADIUS_KM = 50;
-const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+// The longest day. It gives the index scan over bookings an upper bound.
+const MAX_SHIFT_LENGTH = '25 hours';
 
 const narrowTo = (teacherIds) =>
   teacherIds ? sql`teacher_id = any(${sql.param(teacherIds)})` : sql`true`;
@@ -29,33 +30,29 @@ export const isInPool = (
 
 /**
  * What a teacher needs in order to apply, accept or be confirmed, keyed by the error code for
- * lacking it. `periods` is a tstzmultirange of the job's open shifts.
+ * lacking it. `openShifts` is a table expression of start and end times.
  */
 export const getBookingConditions = (
-  { organisationId, sector, qualifiedRequired, periods },
+  { organisationId, sector, qualifiedRequired, openShifts },
   teacherIds,
 ) => ({
   teacher_unavailable: isInPool(organisationId),
   sector_mismatch: sql`${sector} = any(${teacherProfiles.sectors})`,
   qualification_required: sql`(${teacherProfiles.qualified} or not ${qualifiedRequired})`,
   overlapping_booking: sql`${teacherProfiles.userId} not in (
-    select teacher_id from ${jobShifts} booked
-    where teacher_id is not null and period && ${periods} and ${narrowTo(teacherIds)}
+    select teacher_id from ${openShifts} needed(starts_at, ends_at)
+    join ${jobShifts} booked on booked.ends_at > needed.starts_at and booked.starts_at < needed.ends_at
+      and booked.ends_at < needed.ends_at + ${MAX_SHIFT_LENGTH}::interval
+    where teacher_id is not null and ${narrowTo(teacherIds)}
   )`,
 });
 
 export const isWithinRadius = (point) =>
   sql`${computeDistanceKm(teacherProfiles, point)} <= ${teacherProfiles.radiusKm}`;
 
-/** A box around `point` that holds everyone who can be within their radius, for the index. */
-export function isInBoundingBox({ lat, lng }) {
-  const latitudeSpan = (MAX_RADIUS_KM + 1) / KM_PER_DEGREE;
-  const longitudeSpan = latitudeSpan / Math.cos((lat * Math.PI) / 180);
-  return and(
-    between(teacherProfiles.lat, lat - latitudeSpan, lat + latitudeSpan),
-    between(teacherProfiles.lng, lng - longitudeSpan, lng + longitudeSpan),
-  );
-}
+/** Implied by `isWithinRadius`, but can use an index. */
+export const isInTravelArea = ({ lat, lng }) =>
+  sql`${teacherProfiles.travelArea} && box(point(${lng}, ${lat}))`;
 
 /** A date's override wins over the weekly pattern, in both directions. */
 function isAvailableOn(workDates, teacherIds) {
@@ -79,12 +76,10 @@ function isAvailableOn(workDates, teacherIds) {
   ))`;
 }
 
-function convertToMultirange(shifts) {
-  const ranges = shifts.map(
-    ({ startsAt, endsAt }) => `[${startsAt.toISOString()},${endsAt.toISOString()})`,
-  );
-  return sql`${`{${ranges.join(',')}}`}::tstzmultirange`;
-}
+const convertToTable = (shifts) => sql`unnest(
+  ${sql.param(shifts.map(({ startsAt }) => startsAt))}::timestamptz[],
+  ${sql.param(shifts.map(({ endsAt }) => endsAt))}::timestamptz[]
+)`;
 
 /**
  * Who is matched, notified and can be invited.
@@ -101,11 +96,11 @@ function convertToMultirange(shifts) {
 export function isEligible(criteria, teacherIds) {
   const { point, shifts } = criteria;
   const bookingConditions = getBookingConditions(
-    { ...criteria, periods: convertToMultirange(shifts) },
+    { ...criteria, openShifts: convertToTable(shifts) },
     teacherIds,
   );
   return and(
-    isInBoundingBox(point),
+    isInTravelArea(point),
     isWithinRadius(point),
     isAvailableOn(
       shifts.map(({ workDate }) => workDate),

@@ -6,27 +6,32 @@ import { jobs, jobShifts, teacherProfiles } from '../database/tables/index.js';
 import {
   getBookingConditions,
   isEligible,
-  isInBoundingBox,
+  isInTravelArea,
   isInPool,
   isWithinRadius,
 } from './eligibility.js';
-import { getScoreParts } from './score.js';
+import { getScoreParts, sumScoreParts } from './score.js';
 
 /** The booking conditions for one teacher against each row of jobs. */
 function getJobConditions(teacherId, now) {
-  const periods = sql`(
-    select range_agg(${jobShifts.period}) from ${jobShifts}
+  const openShifts = sql`(
+    select ${jobShifts.startsAt}, ${jobShifts.endsAt} from ${jobShifts}
     where ${jobShifts.jobId} = ${jobs.id} and ${isOpenShift(now)}
   )`;
   const { organisationId, sector, qualifiedRequired } = jobs;
-  return getBookingConditions({ organisationId, sector, qualifiedRequired, periods }, [teacherId]);
+  return getBookingConditions({ organisationId, sector, qualifiedRequired, openShifts }, [
+    teacherId,
+  ]);
 }
 
+const isMatch = (criteria, excludedIds) =>
+  and(isEligible(criteria), not(isAnyOf(teacherProfiles.userId, excludedIds)));
+
 export class MatchingRepository extends Repository {
-  /** Lists every eligible teacher, best first, or those among `teacherIds`. */
-  listMatches(criteria, now, teacherIds) {
+  /** Lists those of `teacherIds` who are eligible, best first. */
+  listMatchesAmong(criteria, now, teacherIds) {
     const condition = and(
-      teacherIds && isAnyOf(teacherProfiles.userId, teacherIds),
+      isAnyOf(teacherProfiles.userId, teacherIds),
       isEligible(criteria, teacherIds),
     );
     return this.#selectMatches(criteria, now, condition);
@@ -34,11 +39,16 @@ export class MatchingRepository extends Repository {
 
   /** Returns the best `limit` eligible teachers outside `excludedIds`, and how many there are in all. */
   async findBestMatches(criteria, now, { limit, excludedIds }) {
-    const condition = and(isEligible(criteria), not(isAnyOf(teacherProfiles.userId, excludedIds)));
-    const matches = await this.#selectMatches(criteria, now, condition, {
-      matchCount: sql`(count(*) over ())::int`,
-    }).limit(limit);
+    const matches = await this.#selectMatches(criteria, now, isMatch(criteria, excludedIds)).limit(
+      limit,
+    );
     return { matches, matchCount: matches[0]?.matchCount ?? 0 };
+  }
+
+  /** Lists every eligible teacher outside `excludedIds`, best first. */
+  async listMatchIds(criteria, now, excludedIds) {
+    const matches = await this.#selectMatches(criteria, now, isMatch(criteria, excludedIds));
+    return matches.map(({ teacherId }) => teacherId);
   }
 
   countMatches(criteria) {
@@ -53,7 +63,7 @@ export class MatchingRepository extends Repository {
       .where(
         and(
           isInPool(criteria.organisationId),
-          isInBoundingBox(criteria.point),
+          isInTravelArea(criteria.point),
           isWithinRadius(criteria.point),
         ),
       );
@@ -72,14 +82,24 @@ export class MatchingRepository extends Repository {
     );
   }
 
-  #selectMatches(criteria, now, condition, extraFields) {
-    const scoreParts = getScoreParts(criteria, now);
-    const score = sql.join(Object.values(scoreParts), sql` + `).as('score');
-    const distanceKm = computeDistanceKm(teacherProfiles, criteria.point).as('distance_km');
-    return this.orm
-      .select({ teacherId: teacherProfiles.userId, score, scoreParts, distanceKm, ...extraFields })
+  #selectMatches(criteria, now, condition) {
+    const eligible = this.orm
+      .select({
+        teacherId: teacherProfiles.userId,
+        radiusKm: teacherProfiles.radiusKm,
+        qualified: teacherProfiles.qualified,
+        distanceKm: computeDistanceKm(teacherProfiles, criteria.point).as('distance_km'),
+        matchCount: sql`(count(*) over ())::int`.as('match_count'),
+      })
       .from(teacherProfiles)
       .where(condition)
-      .orderBy(desc(score), distanceKm, teacherProfiles.userId);
+      .as('eligible');
+    const { teacherId, distanceKm, matchCount } = eligible;
+    const scoreParts = getScoreParts(eligible, criteria.organisationId, now);
+    const score = sumScoreParts(scoreParts).as('score');
+    return this.orm
+      .select({ teacherId, score, scoreParts, distanceKm, matchCount })
+      .from(eligible)
+      .orderBy(desc(score), distanceKm, teacherId);
   }
 }

@@ -99,7 +99,7 @@ export const jobShifts = pgTable(
     index('job_shifts_job_index').on(table.jobId, table.startsAt),
     index('job_shifts_teacher_index').on(table.teacherId, table.endsAt),
     index('job_shifts_booked_index')
-      .using('gist', table.period)
+      .on(table.endsAt, table.startsAt, table.teacherId)
       .where(sql`teacher_id is not null`),
     check('job_shifts_period_check', sql`starts_at < ends_at`),
   ],

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   date,
   index,
   integer,
@@ -17,6 +18,8 @@ import { createUserReference, files } from './users.js';
 
 export const sectorEnum = pgEnum('sector', SECTORS);
 
+const box = customType({ dataType: () => 'box' });
+
 export const teacherProfiles = pgTable(
   'teacher_profiles',
   {
@@ -30,10 +33,15 @@ export const teacherProfiles = pgTable(
     availableDays: integer().array().notNull(),
     registrationNo: text(),
     photoId: uuid().references(() => files.id),
+    // Longitude and latitude bounds of the teacher's radius. A degree is over 111 km, so 110 errs wide.
+    travelArea: box().generatedAlwaysAs(sql`box(
+      point(lng - radius_km / (110 * cosd(lat)), lat - radius_km / 110.0),
+      point(lng + radius_km / (110 * cosd(lat)), lat + radius_km / 110.0)
+    )`),
   },
   (table) => [
-    index('teacher_profiles_point_index')
-      .on(table.lat, table.lng)
+    index('teacher_profiles_travel_area_index')
+      .using('gist', table.travelArea)
       .where(sql`is_verified`),
     index('teacher_profiles_photo_index')
       .on(table.photoId)
