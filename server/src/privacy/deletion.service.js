@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 
 import { DeactivationService } from '../applications/deactivation.service.js';
 import { SessionsService } from '../auth/sessions.service.js';
+import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { TeamInvitationsService } from '../organisations/team-invitations.service.js';
@@ -38,13 +39,16 @@ export class DeletionService {
   }
 
   /** Hides the user and frees their email. The nightly purge removes the rest. */
-  deleteAccount({ id, email }) {
+  deleteAccount(id) {
     return this.database.runInTransaction(async () => {
       const profile = await this.usersRepository.lockProfile(id);
+      if (!profile || profile.status === 'deleted') {
+        throw new NotFoundError('User', id);
+      }
       const now = this.clock.getCurrentTime();
       await this.usersRepository.reviseUser(id, { status: 'deleted', email: null, deletedAt: now });
       await this.sessionsService.deleteUserSessions(id);
-      await this.invitationsService.closeInvitationsTo(email);
+      await this.invitationsService.closeInvitationsTo(profile.email);
       await this.deactivationService.deactivateUser(profile);
       await this.auditRepository.insertEntry({
         subjectId: id,

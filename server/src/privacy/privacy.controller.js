@@ -29,6 +29,6 @@ export class PrivacyController {
   @Endpoint({ summary: "Delete the caller's account", access: Access.SIGNED_IN, status: 204 })
   @Bind(CurrentAccount())
   deleteAccount(account) {
-    return this.deletionService.deleteAccount(account);
+    return this.deletionService.deleteAccount(account.id);
   }
 }
