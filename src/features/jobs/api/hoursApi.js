@@ -4,5 +4,6 @@ export const hoursApi = {
   /** @returns {Promise<import('../../../api/schema').components['schemas']['BookedShiftPage']>} */
   listShifts: (params) => apiClient.get('/hours', { params }),
 
-  getExportUrl: (dateRange) => apiClient.getUri({ url: '/hours/export', params: dateRange }),
+  getExportPath: ({ startDate, endDate }) =>
+    `/hours/export?startDate=${startDate}&endDate=${endDate}`,
 };

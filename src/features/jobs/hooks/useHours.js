@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 
 import { hoursKeys } from '../../../api/queryKeys';
 import { usePagedQuery } from '../../../api/usePagedQuery';
+import { useFileDownload } from '../../../common/hooks/useFileDownload';
 import { useServices } from '../../../common/hooks/useServices';
-import { useSessionToken } from '../../../common/hooks/useSessionToken';
 import { hoursApi } from '../api/hoursApi';
 
 const createQueryOptions = (dateRange) => ({
@@ -22,15 +22,12 @@ export const useHoursTotals = (dateRange) =>
 /** Downloads on every call, since bookings change and the file goes to payroll. */
 export const useShareHours = () => {
   const { fileCache } = useServices();
-  const token = useSessionToken();
+  const downloadFile = useFileDownload();
 
   return useMutation({
     mutationFn: async (dateRange) => {
-      const localUri = await fileCache.downloadFile({
-        url: hoursApi.getExportUrl(dateRange),
-        token,
-        fileName: `fantail-hours-${dateRange.startDate}-to-${dateRange.endDate}.csv`,
-      });
+      const fileName = `fantail-hours-${dateRange.startDate}-to-${dateRange.endDate}.csv`;
+      const localUri = await downloadFile(hoursApi.getExportPath(dateRange), fileName);
       await fileCache.shareCsv(localUri);
     },
   });

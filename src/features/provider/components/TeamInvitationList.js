@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import Badge from '../../../common/components/Badge';
+import BadgeRow from '../../../common/components/BadgeRow';
 import Button from '../../../common/components/Button';
 import ListRow from '../../../common/components/ListRow';
 import Notice from '../../../common/components/Notice';
@@ -10,6 +13,7 @@ import SkeletonList from '../../../common/components/SkeletonList';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
 import { getZonedDate } from '../../../common/utils/dates';
 import { formatDate } from '../../../common/utils/formatters';
+import { spacing } from '../../../theme';
 
 const TeamInvitationRow = ({ invitation, onSelect }) => {
   const { t } = useTranslation();
@@ -18,15 +22,17 @@ const TeamInvitationRow = ({ invitation, onSelect }) => {
   const date = formatDate(getZonedDate(expiresAt, timeZone));
 
   return (
-    <ListRow
-      icon={isExpired ? 'time' : 'mail'}
-      tone={isExpired ? 'warning' : 'accent'}
-      title={email}
-      subtitle={t(isExpired ? 'team.invitations.expiredOn' : 'team.invitations.expiresOn', {
-        date,
-      })}
-      onPress={() => onSelect(invitation)}
-    />
+    <ListRow title={email} onPress={() => onSelect(invitation)}>
+      <BadgeRow style={styles.badges}>
+        <Badge
+          icon={isExpired ? 'time' : 'mail'}
+          tone={isExpired ? 'warning' : 'accent'}
+          label={t(isExpired ? 'team.invitations.expiredOn' : 'team.invitations.expiresOn', {
+            date,
+          })}
+        />
+      </BadgeRow>
+    </ListRow>
   );
 };
 
@@ -64,5 +70,9 @@ const TeamInvitationList = ({ query, onSelect }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  badges: { marginTop: spacing.xs },
+});
 
 export default TeamInvitationList;

@@ -23,7 +23,7 @@ const TeamMemberRow = ({ member, onRemove }) => {
       trailing={
         !isCurrentUser && (
           <IconButton
-            icon="person-remove-outline"
+            icon="remove-circle-outline"
             color="textMuted"
             label={t('team.remove.label', { name: member.displayName })}
             onPress={() => onRemove(member)}

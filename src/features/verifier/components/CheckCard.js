@@ -59,7 +59,7 @@ const CheckCard = ({ review, check, decision, onRecord }) => {
   if (result !== 'pending' && !wasExpanded) {
     return (
       <Card aria-expanded={false} onPress={() => setWasExpanded(true)}>
-        <ListRow {...rowProps} hasChevron trailing={<Badge {...getCheckResultBadge(result)} />} />
+        <ListRow {...rowProps} trailing={<Badge {...getCheckResultBadge(result)} />} />
         {validity}
       </Card>
     );

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });
 
 export default FieldsCard;

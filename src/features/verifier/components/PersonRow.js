@@ -5,7 +5,7 @@ import ListRow from '../../../common/components/ListRow';
 import { joinDetails } from '../../jobs/jobLabels';
 import { formatQualification } from '../reviewLabels';
 
-const PersonRow = ({ person, detail, badge }) => {
+const PersonRow = ({ person, detail, badge, children }) => {
   const navigation = useNavigation();
 
   return (
@@ -18,7 +18,9 @@ const PersonRow = ({ person, detail, badge }) => {
       )}
       trailing={badge}
       onPress={() => navigation.navigate('Review', { userId: person.id })}
-    />
+    >
+      {children}
+    </ListRow>
   );
 };
 

@@ -3,6 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
 import Badge from '../../../common/components/Badge';
+import Text from '../../../common/components/Text';
 import { useCurrentTime } from '../../../common/hooks/useCurrentTime';
 import { formatDateWithYear, formatShortDuration } from '../../../common/utils/formatters';
 import i18n from '../../../i18n';
@@ -10,13 +11,7 @@ import PersonRow from './PersonRow';
 
 const LONG_WAIT_MINUTES = 2 * minutesInDay;
 
-const formatDetail = (person, queue) => {
-  if (queue === 'changes') return null;
-  if (queue === 'renewals') {
-    return i18n.t('verifier.queue.dueOn', {
-      date: formatDateWithYear(person.policeVetRenewalDate),
-    });
-  }
+const formatProgress = (person) => {
   if (person.isResubmitted) return i18n.t('verifier.queue.resubmitted');
 
   const { passedCheckCount, checkCount } = person;
@@ -39,7 +34,15 @@ const QueueRow = ({ person, queue }) => {
     />
   );
 
-  return <PersonRow person={person} detail={formatDetail(person, queue)} badge={badge} />;
+  return (
+    <PersonRow person={person} detail={queue === 'waiting' && formatProgress(person)} badge={badge}>
+      {queue === 'renewals' && (
+        <Text variant="secondary" color="textMuted">
+          {t('verifier.queue.dueOn', { date: formatDateWithYear(person.policeVetRenewalDate) })}
+        </Text>
+      )}
+    </PersonRow>
+  );
 };
 
 export default QueueRow;

@@ -43,7 +43,7 @@ it('lists renewals with their due dates', async () => {
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Renewals 3' }));
 
-  expect(await screen.findByText(/due 12 Jan 2027/)).toBeOnTheScreen();
+  expect(await screen.findByText('Due 12 Jan 2027')).toBeOnTheScreen();
 });
 
 it('says when nobody is waiting', async () => {
