@@ -11,10 +11,11 @@ import {
 } from '../support/deliveries.js';
 import { cancelJob, inviteTeacher, publishJob } from '../support/jobs.js';
 import { listNotifications } from '../support/notifications.js';
-import { createAdmin, createSession, createTeacher, createVerifier } from '../support/people.js';
+import { createAdmin, createSession, createTeacher } from '../support/people.js';
 import { setUpServer } from '../support/set-up-server.js';
 import { runQueuedTasks } from '../support/tasks.js';
 import { server } from '../support/test-server.js';
+import { suspendUser } from '../support/verification.js';
 
 setUpServer();
 
@@ -163,10 +164,7 @@ describe('with both channels off', () => {
 
   it('emails a verification decision', async () => {
     const teacher = await createTeacher(CHANNELS_OFF);
-    const verifier = await createVerifier();
-    await readBody(
-      verifier.api.post(`/verification/users/${teacher.id}/suspend`).send({ note: 'Call us' }),
-    );
+    await suspendUser(teacher);
 
     await runQueuedTasks();
 

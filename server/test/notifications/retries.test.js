@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { readBody } from '../support/api-client.js';
 import {
@@ -8,10 +8,11 @@ import {
   listEmailTitles,
 } from '../support/deliveries.js';
 import { bookTeacher, cancelJob, inviteTeacher } from '../support/jobs.js';
-import { createTeacher, createVerifier } from '../support/people.js';
+import { createTeacher } from '../support/people.js';
 import { setUpServer } from '../support/set-up-server.js';
 import { attemptQueuedTasks, runQueuedTasks } from '../support/tasks.js';
 import { server } from '../support/test-server.js';
+import { suspendUser } from '../support/verification.js';
 
 setUpServer();
 
@@ -111,11 +112,8 @@ describe('a retry', () => {
 
   it('does not offer a job to a teacher who has been suspended', async () => {
     const { teacher } = await createMatchedJob();
-    const verifier = await createVerifier();
     await attemptTasksWithoutSmtp();
-    await readBody(
-      verifier.api.post(`/verification/users/${teacher.id}/suspend`).send({ note: 'Call us' }),
-    );
+    await suspendUser(teacher);
 
     await runQueuedTasks();
 
@@ -130,6 +128,17 @@ describe('a retry', () => {
     await runQueuedTasks();
 
     expect(server.mailCatcher.messages).toEqual([]);
+  });
+});
+
+describe('a booking that is cancelled while its push awaits acknowledgement', () => {
+  it('is not emailed as booked', async () => {
+    const { admin, teacher, job } = await createBookedJob();
+    vi.spyOn(server.pushGateway, 'send').mockImplementationOnce(() => cancelJob(admin, job));
+
+    await runQueuedTasks();
+
+    expect(listEmailTitles(teacher)).toEqual(['Job cancelled']);
   });
 });
 

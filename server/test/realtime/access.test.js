@@ -1,5 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
+import { SessionsService } from '../../src/auth/sessions.service.js';
 import { readBody } from '../support/api-client.js';
 import { createMatchedJob } from '../support/deliveries.js';
 import {
@@ -15,6 +16,7 @@ import { askQuestion } from '../support/questions.js';
 import { setUpServer } from '../support/set-up-server.js';
 import { connectSocket, flushEvents, watchJobs } from '../support/sockets.js';
 import { server } from '../support/test-server.js';
+import { suspendUser } from '../support/verification.js';
 
 setUpServer();
 
@@ -44,6 +46,15 @@ describe('connecting a socket', () => {
     const user = await createUser();
 
     await expect(connectSocket(user)).rejects.toThrow('forbidden');
+  });
+
+  it('gives service_unavailable when the session cannot be read', async () => {
+    const teacher = await createTeacher();
+    vi.spyOn(server.app.get(SessionsService), 'findAccount').mockRejectedValueOnce(
+      new Error('Injected failure'),
+    );
+
+    await expect(connectSocket(teacher)).rejects.toThrow('service_unavailable');
   });
 });
 
@@ -108,12 +119,9 @@ describe('ending access', () => {
 
   it('disconnects a suspended teacher', async () => {
     const teacher = await createTeacher();
-    const verifier = await createVerifier();
     const socket = await connectSocket(teacher);
 
-    await readBody(
-      verifier.api.post(`/verification/users/${teacher.id}/suspend`).send({ note: 'Call us' }),
-    );
+    await suspendUser(teacher);
 
     await expect.poll(() => socket.connected).toBe(false);
   });
