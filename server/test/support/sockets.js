@@ -10,8 +10,8 @@ import { server } from './test-server.js';
  * Connects as `user` until the test ends, or rejects with the server's refusal. The socket keeps
  * each event in `receivedEvents` as `[eventName, payload]`.
  */
-export async function connectSocket({ token }) {
-  const socket = io(server.url, {
+export async function connectSocket({ token }, url = server.url) {
+  const socket = io(url, {
     auth: { token },
     transports: ['websocket'],
     reconnection: false,
