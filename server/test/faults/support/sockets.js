@@ -1,8 +1,8 @@
-import { io } from 'socket.io-client';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 
 import { getUserRoom } from '../../../src/events/rooms.js';
 import { SocketServer } from '../../../src/events/socket-server.js';
+import { connectSocket } from '../../support/sockets.js';
 import { server } from '../../support/test-server.js';
 
 /** Returns an array that collects the first argument of every later `eventName` event. */
@@ -23,21 +23,16 @@ export async function waitUntilReachable(socket, user) {
     .not.toEqual([]);
 }
 
-/** Connects `user` to the server at `url`, until the current test ends. */
+/** As `connectSocket`, and also reconnects and waits until other processes' events arrive. */
 export async function openSocket({ url }, user) {
-  const socket = io(url, {
-    auth: { token: user.token },
-    transports: ['websocket'],
-    forceNew: true,
-    reconnectionDelay: 50,
-  });
+  const socket = await connectSocket(user, url);
+  socket.io.reconnection(true);
   // The app retries after this refusal, which Socket.IO's own reconnection does not.
   socket.on('connect_error', ({ message }) => {
     if (message === 'service_unavailable') {
       socket.connect();
     }
   });
-  onTestFinished(() => socket.disconnect());
   await waitUntilReachable(socket, user);
   return socket;
 }
