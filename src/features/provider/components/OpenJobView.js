@@ -16,11 +16,17 @@ import JobDetails from './JobDetails';
 import ShortlistTab from './ShortlistTab';
 import WorkedBookings from './WorkedBookings';
 
+const getInitialTab = ({ adminView, unansweredCount }) => {
+  if (adminView.applicantCount > 0) return 'applicants';
+
+  return unansweredCount > 0 ? 'questions' : 'shortlist';
+};
+
 const OpenJobView = ({ job, heading, onRefresh }) => {
   const { t } = useTranslation();
   const { applicantCount, bookings } = job.adminView;
   const shortlistQuery = useShortlist(job.id);
-  const [tab, setTab] = useState(applicantCount > 0 ? 'applicants' : 'shortlist');
+  const [tab, setTab] = useState(getInitialTab(job));
   const tabCounts = {
     shortlist: shortlistQuery.data?.items.length,
     applicants: applicantCount,

@@ -144,6 +144,14 @@ describe('the Applicants tab', () => {
   });
 });
 
+describe('the Questions tab', () => {
+  it('opens first when only a question is waiting', async () => {
+    await renderManageJob({ job: createAdminJob({ unansweredCount: 1 }) });
+
+    expect(await screen.findByRole('radio', { name: 'Questions 1' })).toBeChecked();
+  });
+});
+
 describe('a reopened job', () => {
   it('names the days that still need cover', async () => {
     const job = createAdminJob({
