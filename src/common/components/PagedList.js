@@ -6,6 +6,7 @@ import { spacing, useTheme } from '../../theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import Notice from './Notice';
+import PagedListCell from './PagedListCell';
 import PagedListRow from './PagedListRow';
 import QueryState from './QueryState';
 
@@ -56,6 +57,7 @@ const PagedList = ({
       renderItem={({ item: row }) => (
         <PagedListRow {...row} renderItem={renderItem} isGrouped={isGrouped} />
       )}
+      CellRendererComponent={PagedListCell}
       ListHeaderComponent={
         header ? <View style={[styles.block, styles.header]}>{header}</View> : null
       }

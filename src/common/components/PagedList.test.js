@@ -1,6 +1,6 @@
 import { onlineManager, QueryClient, useInfiniteQuery } from '@tanstack/react-query';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl, View } from 'react-native';
 
 import { renderComponent } from '../../../test/renderComponent';
 import PagedList from './PagedList';
@@ -126,5 +126,18 @@ describe('PagedList', () => {
     await pullToRefresh();
 
     expect(getRefreshControl().props.refreshing).toBe(false);
+  });
+
+  it('ignores a layout event that arrives after its row is removed', async () => {
+    renderList([{ items: [MERE, SIONE] }, { items: [MERE] }]);
+    await screen.findByText('Sione');
+    const cell = screen.UNSAFE_getByProps({ index: 1 }).findByType(View);
+    const { onLayout } = cell.props;
+    await pullToRefresh();
+    await waitFor(() => expect(screen.queryByText('Sione')).toBeNull());
+
+    const reportLayout = () => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } });
+
+    expect(reportLayout).not.toThrow();
   });
 });
