@@ -17,7 +17,7 @@ test('acceptance check 5: only a teacher whose radius reaches the job is shortli
   await postJob(page);
 
   await expect(getInviteButtons(page)).toHaveAccessibleName('Invite Aroha');
-  await expect(getText(page, '64 match · 4 km away')).toBeVisible();
+  await expect(getText(page, '64 match · 4.0 km away')).toBeVisible();
   await expectEmail(nearTeacher, 'New job 4.0 km away');
   await waitForQueuedTasks();
   expect(listEmailSubjects(farTeacher)).toEqual([]);

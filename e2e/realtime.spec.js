@@ -17,9 +17,10 @@ test('a new job appears in a teacher’s open list with no refresh', async ({ op
 
 test('an open job says that someone else got it, with no refresh', async ({ openApp }) => {
   const admin = await createAdmin();
+  const teacher = await createTeacher();
   const job = await publishJob(admin);
   await applyForJob(await createTeacher({ displayName: 'Aroha' }), job);
-  const teacherPage = await openApp(await createTeacher());
+  const teacherPage = await openApp(teacher);
   await getJobCard(teacherPage).tap();
   await expect(getButton(teacherPage, 'Apply')).toBeEnabled();
   const adminPage = await openApp(admin);
