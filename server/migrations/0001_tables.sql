@@ -177,7 +177,11 @@ CREATE TABLE "teacher_profiles" (
 	"sectors" "sector"[] NOT NULL,
 	"available_days" integer[] NOT NULL,
 	"registration_no" text,
-	"photo_id" uuid
+	"photo_id" uuid,
+	"travel_area" "box" GENERATED ALWAYS AS (box(
+      point(lng - radius_km / (110 * cosd(lat)), lat - radius_km / 110.0),
+      point(lng + radius_km / (110 * cosd(lat)), lat + radius_km / 110.0)
+    )) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -227,8 +231,7 @@ CREATE TABLE "users" (
 	"pending_changes" jsonb,
 	"created_at" timestamp with time zone NOT NULL,
 	"deleted_at" timestamp with time zone,
-	"purged_at" timestamp with time zone,
-	CONSTRAINT "users_email_unique" UNIQUE("email")
+	"purged_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -289,7 +292,7 @@ CREATE UNIQUE INDEX "applications_confirmed_unique" ON "applications" USING btre
 CREATE INDEX "applications_teacher_index" ON "applications" USING btree ("teacher_id","state");--> statement-breakpoint
 CREATE INDEX "job_shifts_job_index" ON "job_shifts" USING btree ("job_id","starts_at");--> statement-breakpoint
 CREATE INDEX "job_shifts_teacher_index" ON "job_shifts" USING btree ("teacher_id","ends_at");--> statement-breakpoint
-CREATE INDEX "job_shifts_booked_index" ON "job_shifts" USING gist ("period") WHERE teacher_id is not null;--> statement-breakpoint
+CREATE INDEX "job_shifts_booked_index" ON "job_shifts" USING btree ("ends_at","starts_at","teacher_id") WHERE teacher_id is not null;--> statement-breakpoint
 CREATE INDEX "jobs_organisation_index" ON "jobs" USING btree ("organisation_id","created_at");--> statement-breakpoint
 CREATE INDEX "jobs_open_index" ON "jobs" USING btree ("start_date","daily_start","id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "jobs_active_index" ON "jobs" USING btree ("ends_at") WHERE state in ('open', 'filled');--> statement-breakpoint
@@ -307,10 +310,11 @@ CREATE INDEX "teacher_preferences_teacher_index" ON "teacher_preferences" USING 
 CREATE UNIQUE INDEX "team_invitations_email_unique" ON "team_invitations" USING btree ("email","organisation_id");--> statement-breakpoint
 CREATE INDEX "team_invitations_organisation_index" ON "team_invitations" USING btree ("organisation_id","created_at");--> statement-breakpoint
 CREATE INDEX "availability_overrides_date_index" ON "availability_overrides" USING btree ("date","available","teacher_id");--> statement-breakpoint
-CREATE INDEX "teacher_profiles_point_index" ON "teacher_profiles" USING btree ("lat","lng") WHERE is_verified;--> statement-breakpoint
+CREATE INDEX "teacher_profiles_travel_area_index" ON "teacher_profiles" USING gist ("travel_area") WHERE is_verified;--> statement-breakpoint
 CREATE INDEX "teacher_profiles_photo_index" ON "teacher_profiles" USING btree ("photo_id") WHERE photo_id is not null;--> statement-breakpoint
 CREATE INDEX "files_owner_index" ON "files" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_email_unique" ON "users" USING btree ("email") WHERE email is not null;--> statement-breakpoint
 CREATE INDEX "users_status_index" ON "users" USING btree ("status","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "users_name_index" ON "users" USING btree (fold_text(display_name),"id");--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin (fold_text(display_name || ' ' || email) gin_trgm_ops);--> statement-breakpoint
@@ -318,4 +322,4 @@ CREATE INDEX "users_pending_changes_index" ON "users" USING btree ("submitted_at
 CREATE INDEX "audit_entries_subject_index" ON "audit_entries" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "verification_docs_kind_unique" ON "verification_docs" USING btree ("user_id","kind","is_replacement");--> statement-breakpoint
 CREATE INDEX "verification_docs_file_index" ON "verification_docs" USING btree ("file_id");--> statement-breakpoint
-CREATE INDEX "verification_docs_police_vet_index" ON "verification_docs" USING btree ("is_replacement","checked_at","user_id") WHERE kind = 'police_vet';
+CREATE INDEX "verification_docs_renewal_index" ON "verification_docs" USING btree (coalesce(checked_at, '-infinity'),"user_id") WHERE kind = 'police_vet' and (is_replacement or result = 'pass');

@@ -52,8 +52,8 @@ export class PostingService {
     this.clock = clock;
   }
 
-  async publishJob(account, request) {
-    await this.database.runInTransaction(async () => {
+  publishJob(account, request) {
+    return this.database.runInTransaction(async () => {
       const { organisation } = await this.usersService.lockCaller(account);
       const requestHash = computeHash(JSON.stringify([organisation.id, request]));
       const existingJob = await this.jobsRepository.findJob(request.id);
@@ -62,8 +62,8 @@ export class PostingService {
       } else if (existingJob.requestHash !== requestHash) {
         throw createReusedIdError(request.id);
       }
+      return this.jobsService.getJob(account, request.id);
     });
-    return this.jobsService.getJob(account, request.id);
   }
 
   async updateNotes(account, jobId, notes) {

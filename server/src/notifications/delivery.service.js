@@ -60,12 +60,13 @@ export class DeliveryService {
   }
 
   /**
-   * Throws after a temporary SMTP failure, so that the task is retried. Each outcome is saved as
-   * soon as it is known, so a retry sends only what is still outstanding.
+   * Throws after a temporary SMTP failure, so that the task is retried. Each email is recorded as
+   * soon as it is sent, so a retry sends only what is still outstanding.
    */
   async deliverNotifications(notificationIds) {
     const pushes = (await this.#listStillTrue(notificationIds)).filter(needsPush);
-    await Promise.all(pushes.map((context) => this.#sendPush(context)));
+    const pushOutcomes = await Promise.all(pushes.map((context) => this.#sendPush(context)));
+    await this.#saveDeliveries('push', pushOutcomes);
 
     // Read again: the pushes decide the fallback, and waiting for them can take seconds.
     const emails = (await this.#listStillTrue(notificationIds)).filter(needsEmail);
@@ -102,31 +103,32 @@ export class DeliveryService {
       () => 'sent',
       () => 'failed',
     );
-    await this.#saveDelivery(id, 'push', status);
+    return { notificationId: id, status };
   }
 
   async #sendEmail(context) {
+    const notificationId = context.id;
     const email = composeEmail(context, this.emailLinks);
     try {
       await this.mailService.sendPooled(email);
     } catch (error) {
-      await this.#saveDelivery(context.id, 'email', 'failed', !error.isPermanent);
+      await this.#saveDeliveries('email', [
+        { notificationId, status: 'failed', isRetryable: !error.isPermanent },
+      ]);
       if (error.isPermanent) {
         return;
       }
       throw error;
     }
-    await this.#saveDelivery(context.id, 'email', 'sent');
+    await this.#saveDeliveries('email', [{ notificationId, status: 'sent' }]);
   }
 
-  #saveDelivery(notificationId, channel, status, isRetryable = false) {
-    const sentAt = this.clock.getCurrentTime();
-    return this.notificationsRepository.saveDelivery({
-      notificationId,
-      channel,
-      status,
-      isRetryable,
-      sentAt,
-    });
+  async #saveDeliveries(channel, outcomes) {
+    if (outcomes.length > 0) {
+      const sentAt = this.clock.getCurrentTime();
+      await this.notificationsRepository.saveDeliveries(
+        outcomes.map((outcome) => ({ ...outcome, channel, sentAt })),
+      );
+    }
   }
 }

@@ -62,13 +62,17 @@ export class NotificationsRepository extends Repository {
       .orderBy(deliveries.channel);
   }
 
-  async saveDelivery({ notificationId, channel, ...outcome }) {
+  async saveDeliveries(rows) {
     await this.orm
       .insert(deliveries)
-      .values({ notificationId, channel, ...outcome })
+      .values(rows)
       .onConflictDoUpdate({
         target: [deliveries.notificationId, deliveries.channel],
-        set: outcome,
+        set: {
+          status: sql`excluded.status`,
+          isRetryable: sql`excluded.is_retryable`,
+          sentAt: sql`excluded.sent_at`,
+        },
       });
   }
 }

@@ -33,6 +33,9 @@ export class TeachersRepository extends Repository {
 
   /** Adds `teacher`, as `organisationId` sees them, to rows that have a `teacherId`. */
   async attachSummaries(rows, organisationId, now) {
+    if (rows.length === 0) {
+      return [];
+    }
     const teacherIds = rows.map(({ teacherId }) => teacherId);
     const teachers = await this.orm
       .select({

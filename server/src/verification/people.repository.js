@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 
 import { Keyset } from '../database/keyset.js';
 import { Repository } from '../database/repository.js';
@@ -23,24 +23,27 @@ const policeVetDate = selectFromChecks(
 const hasRenewalUpload = sql`exists ${selectFromChecks(sql`id`, sql`kind = 'police_vet' and is_replacement`)}`;
 
 const longestWaitFirst = new Keyset('asc', [users.submittedAt, users.id]);
-const uploadedThenOldestVet = new Keyset('asc', [
-  sql`not ${hasRenewalUpload}`,
-  policeVetDate,
-  users.id,
-]);
+// An uploaded renewal has no date yet, and so sorts before every vet that is merely due.
+const renewalSortDate = sql`coalesce(${verificationDocs.checkedAt}, '-infinity')`;
+const uploadedThenOldestVet = new Keyset('asc', [renewalSortDate, verificationDocs.userId]);
 
-const getQueueConditions = (today) => ({
+/** Joins a user to their uploaded renewal, or else to their police vet if it is due. */
+const isRenewalOfUser = (today) =>
+  and(
+    eq(verificationDocs.userId, users.id),
+    sql`kind = 'police_vet' and (is_replacement or result = 'pass')`,
+    sql`${renewalSortDate} <= ${getRenewalCutoffDate(today)}`,
+    sql`(is_replacement or not ${hasRenewalUpload})`,
+  );
+
+const QUEUE_CONDITIONS = {
   waiting: and(eq(users.status, 'pending'), isNotNull(users.role)),
-  renewals: and(
-    eq(users.status, 'verified'),
-    sql`${users.id} in (
-      select user_id from ${verificationDocs}
-      where kind = 'police_vet'
-        and (is_replacement or (not is_replacement and checked_at <= ${getRenewalCutoffDate(today)}))
-    )`,
-  ),
+  renewals: eq(users.status, 'verified'),
   changes: and(eq(users.status, 'verified'), isNotNull(users.pendingChanges)),
-});
+};
+
+const joinQueue = (query, queue, today) =>
+  queue === 'renewals' ? query.innerJoin(verificationDocs, isRenewalOfUser(today)) : query;
 
 /** Each word must occur in the name or the email, ignoring case, macrons and apostrophes. */
 const matchesSearch = (query) =>
@@ -89,18 +92,19 @@ export class PeopleRepository extends Repository {
       inArray(users.role, REVIEWED_ROLES),
       ne(users.status, 'deleted'),
       status && eq(users.status, status),
-      queue && getQueueConditions(today)[queue],
+      queue && QUEUE_CONDITIONS[queue],
       query ? matchesSearch(query) : undefined,
     );
-    return order.fetchPage(people, condition, page);
+    return order.fetchPage(joinQueue(people, queue, today), condition, page);
   }
 
   async countQueues(today) {
-    const { waiting, renewals, changes } = getQueueConditions(today);
-    return {
-      waiting: await this.orm.$count(users, waiting),
-      renewals: await this.orm.$count(users, renewals),
-      changes: await this.orm.$count(users, changes),
-    };
+    const counts = {};
+    for (const [queue, condition] of Object.entries(QUEUE_CONDITIONS)) {
+      const people = this.orm.select({ personCount: count() }).from(users);
+      const [{ personCount }] = await joinQueue(people, queue, today).where(condition);
+      counts[queue] = personCount;
+    }
+    return counts;
   }
 }

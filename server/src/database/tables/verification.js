@@ -35,9 +35,9 @@ export const verificationDocs = pgTable(
   (table) => [
     uniqueIndex('verification_docs_kind_unique').on(table.userId, table.kind, table.isReplacement),
     index('verification_docs_file_index').on(table.fileId),
-    index('verification_docs_police_vet_index')
-      .on(table.isReplacement, table.checkedAt, table.userId)
-      .where(sql`kind = 'police_vet'`),
+    index('verification_docs_renewal_index')
+      .on(sql`coalesce(checked_at, '-infinity')`, table.userId)
+      .where(sql`kind = 'police_vet' and (is_replacement or result = 'pass')`),
   ],
 );
 
