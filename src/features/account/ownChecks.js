@@ -27,8 +27,11 @@ const getSubtitle = (check, user) => {
     const key = user.isPoliceVetRenewalDue ? 'dueSince' : 'renewBy';
     return formatDatedLine(key, user.policeVetRenewalDate);
   }
-  if (check.result !== 'pending') return formatDatedLine('checked', check.checkedAt);
+  // A police vet can fail without a date.
+  if (check.result !== 'pending' && check.checkedAt)
+    return formatDatedLine('checked', check.checkedAt);
   if (check.file) return formatDatedLine('sent', getZonedDate(check.uploadedAt, user.timeZone));
+  if (check.result === 'fail') return null;
   return i18n.t(
     isDocumentMissing(check, user) ? 'account.checks.missing' : 'account.checks.optional',
   );
