@@ -9,7 +9,7 @@ import { spacing, typography, useTheme } from '../theme';
 const TAB_BAR_HEIGHT = 62;
 const MAX_BADGE_COUNT = 99;
 // Four labels at a larger scale do not fit a screen that is 320 points wide.
-const MAX_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALE = 1.2;
 
 const renderLabel = ({ focused, children }) => (
   <Text

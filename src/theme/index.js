@@ -1,4 +1,4 @@
 export { brandColors } from './colors';
 export { opacity, radius, sizes, spacing } from './metrics';
 export { ThemeProvider, useTheme } from './ThemeProvider';
-export { fontAssets, typography } from './typography';
+export { fontAssets, MAX_BAR_FONT_SCALE, typography } from './typography';

@@ -27,3 +27,6 @@ export const typography = {
   secondary: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
   badge: { fontFamily: bold, fontSize: 12, lineHeight: 16 },
 };
+
+/** Limits text in bars that never scroll, so that large text leaves room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;

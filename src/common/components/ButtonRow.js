@@ -1,25 +1,25 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-
-const MIN_MAIN_WIDTH = 140;
+import { useIsLargeText } from '../hooks/useIsLargeText';
 
 /** The main button, which fills the row, between optional buttons as wide as their labels. */
 const ButtonRow = ({ leading, trailing, children }) => {
-  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsLargeText();
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.buttons, !isStacked && styles.row]}>
       {leading}
-      <View style={[styles.main, { flexBasis: MIN_MAIN_WIDTH * fontScale }]}>{children}</View>
+      <View style={!isStacked && styles.main}>{children}</View>
       {trailing}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
-  main: { flexGrow: 1, flexShrink: 1 },
+  buttons: { columnGap: spacing.md, rowGap: spacing.sm },
+  row: { flexDirection: 'row' },
+  main: { flex: 1 },
 });
 
 export default ButtonRow;

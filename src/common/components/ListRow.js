@@ -1,17 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { opacity, sizes, spacing } from '../../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { addNoBreakSpaces } from '../utils/addNoBreakSpaces';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
 import Text from './Text';
 import Touchable from './Touchable';
 
-// Above this font scale, `trailing` moves below the text to leave room for whole words.
-const MAX_INLINE_FONT_SCALE = 1.4;
-
 /**
  * A row of a `RowGroup` or `GroupedRow`. `leading` replaces the icon circle, and `children` follow
  * the subtitle. With `onPress` the row is one button, so `trailing` must not be a control.
+ * Large text moves `trailing` below it, and leaves the icon-sized `accessory` beside it.
  */
 const ListRow = ({
   icon,
@@ -20,30 +20,38 @@ const ListRow = ({
   title,
   subtitle,
   trailing,
+  accessory,
   onPress,
-  hasChevron = Boolean(onPress) && !trailing,
+  hasChevron = Boolean(onPress) && !trailing && !accessory,
   isDisabled = false,
   style,
   children,
   ...viewProps
 }) => {
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
-  const rowStyle = [styles.row, isDisabled && styles.disabled, style];
+  const isStacked = useIsLargeText();
+  const rowStyle = [styles.row, style];
+  // The text is not faded, because the subtitle can say why the row is disabled.
+  const disabledStyle = isDisabled && styles.disabled;
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
+      {icon ? <IconCircle icon={icon} tone={isDisabled ? 'neutral' : tone} /> : leading}
       <View style={[styles.body, isStacked && styles.stackedBody]}>
-        <View style={!isStacked && styles.inlineText}>
-          <Text variant="bodyStrong">{title}</Text>
+        <View style={isStacked ? styles.stackedText : styles.inlineText}>
+          <Text variant="bodyStrong" color={isDisabled ? 'textMuted' : 'text'}>
+            {addNoBreakSpaces(title)}
+          </Text>
           {subtitle ? (
             <Text variant="secondary" color="textMuted">
-              {subtitle}
+              {addNoBreakSpaces(subtitle)}
             </Text>
           ) : null}
           {children}
         </View>
-        {trailing ? <View style={!isStacked && styles.inlineTrailing}>{trailing}</View> : null}
+        {trailing ? (
+          <View style={[!isStacked && styles.inlineTrailing, disabledStyle]}>{trailing}</View>
+        ) : null}
       </View>
+      {accessory}
       {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
     </>
   );
@@ -69,6 +77,7 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stackedBody: { flexDirection: 'column', alignItems: 'flex-start' },
+  stackedText: { alignSelf: 'stretch' },
   inlineText: { flex: 1 },
   inlineTrailing: { maxWidth: '50%' },
   disabled: { opacity: opacity.disabled },

@@ -1,23 +1,29 @@
 import { clsx } from 'clsx';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radius, spacing, useTheme } from '../../theme';
+import { radius, spacing, typography, useTheme } from '../../theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { TONE_ICONS } from '../utils/toneIcons';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
 
+// Below this width for the icon and text, the action moves under them.
+const MIN_BODY_WIDTH = 200;
+
 /** `action` holds `Button` props. A notice with the danger `tone` is announced. */
 const Notice = ({ tone = 'accent', icon = TONE_ICONS[tone], title, message, action, style }) => {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? clsx(title, message) : null);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }, style]}>
-      <View style={styles.body}>
-        <Icon name={icon} color={tone} />
+      <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }]}>
+        <View style={[styles.icon, { height: typography.label.lineHeight * fontScale }]}>
+          <Icon name={icon} color={tone} />
+        </View>
         <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
           {title ? (
             <Text variant="labelStrong" color={tone}>
@@ -53,7 +59,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.control,
   },
-  body: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: '65%', gap: 10 },
+  body: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 10 },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
   action: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { getLastSavedAt } from '../../api/offlineCache';
-import { radius, sizes, spacing, useTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, radius, sizes, spacing, useTheme } from '../../theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useServices } from '../hooks/useServices';
@@ -40,7 +40,13 @@ const OfflineBanner = () => {
   return (
     <View style={[styles.banner, { backgroundColor: colors.warningSoft }]}>
       <Icon name="cloud-offline" color="warning" />
-      <Text role="alert" variant="label" color="warning" style={styles.message}>
+      <Text
+        role="alert"
+        variant="label"
+        color="warning"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       <Touchable
@@ -52,7 +58,12 @@ const OfflineBanner = () => {
         {retry.isPending ? (
           <ActivityIndicator aria-hidden color={colors.warning} />
         ) : (
-          <Text variant="labelStrong" color="warning" style={styles.retryLabel}>
+          <Text
+            variant="labelStrong"
+            color="warning"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.retryLabel}
+          >
             {t('common.actions.retry')}
           </Text>
         )}

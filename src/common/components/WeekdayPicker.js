@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { formatWeekday } from '../utils/formatters';
 import ChipGroup from './ChipGroup';
 
@@ -15,12 +16,13 @@ const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
 /** A `ChipGroup` whose `value` is an array of weekdays, where 1 is Monday and 7 is Sunday. */
 const WeekdayPicker = (chipGroupProps) => {
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
   return (
     <ChipGroup
       isMultiple
       options={WEEKDAY_OPTIONS}
-      chipStyle={styles.chip}
+      chipStyle={!isLargeText && styles.chip}
       rowStyle={width >= MIN_SINGLE_ROW_WIDTH * fontScale && styles.singleRow}
       {...chipGroupProps}
     />

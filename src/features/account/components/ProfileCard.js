@@ -6,17 +6,19 @@ import BadgeRow from '../../../common/components/BadgeRow';
 import Card from '../../../common/components/Card';
 import RemoteAvatar from '../../../common/components/RemoteAvatar';
 import Text from '../../../common/components/Text';
+import { useIsLargeText } from '../../../common/hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 
 const ProfileCard = ({ user }) => {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
 
   return (
-    <Card style={styles.card}>
+    <Card style={!isStacked && styles.card}>
       <RemoteAvatar name={user.displayName} photoId={user.teacher?.photoId} size={64} />
-      <View style={styles.body}>
+      <View style={!isStacked && styles.body}>
         <Text variant="heading">{user.displayName}</Text>
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary" color="textMuted" numberOfLines={2}>
           {user.email}
         </Text>
         <BadgeRow style={styles.badges}>

@@ -17,7 +17,7 @@ const UploadProgress = ({ fileName, progress, onCancel }) => {
         icon="cloud-upload"
         title={fileName}
         subtitle={t('account.upload.progress', { percent })}
-        trailing={
+        accessory={
           <IconButton
             icon="close"
             color="textMuted"

@@ -46,7 +46,7 @@ const AboutScreen = () => {
             role="link"
             title={t(`account.about.credits.${name}.title`)}
             subtitle={t(`account.about.credits.${name}.subtitle`)}
-            trailing={<Icon name="open-outline" color="textMuted" />}
+            accessory={<Icon name="open-outline" color="textMuted" />}
             onPress={() => openWebPage.mutate(url)}
           />
         ))}

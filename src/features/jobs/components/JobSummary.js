@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import DateTile from '../../../common/components/DateTile';
 import Text from '../../../common/components/Text';
+import { addNoBreakSpaces } from '../../../common/utils/addNoBreakSpaces';
 import { spacing } from '../../../theme';
 import { useToday } from '../hooks/useToday';
 
@@ -16,7 +17,7 @@ const JobSummary = ({ job, date = job.startDate, title, lines, trailing }) => {
         <Text variant="bodyStrong">{title}</Text>
         {lines.filter(Boolean).map((line, index) => (
           <Text key={index} variant="secondary" color="textMuted">
-            {line}
+            {addNoBreakSpaces(line)}
           </Text>
         ))}
       </View>

@@ -5,7 +5,7 @@ import ListRow from '../../../common/components/ListRow';
 import Text from '../../../common/components/Text';
 import { getZonedDate, getZonedTime } from '../../../common/utils/dates';
 import { formatRelativeTime, formatTime } from '../../../common/utils/formatters';
-import { radius, useTheme } from '../../../theme';
+import { radius, spacing, useTheme } from '../../../theme';
 
 const ICONS_BY_KIND = {
   new_job: { icon: 'briefcase', tone: 'accent' },
@@ -48,12 +48,12 @@ const AlertRow = ({ notification, currentTime, timeZone, onOpen }) => {
       })}
       title={title}
       hasChevron={false}
-      trailing={isUnread && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+      accessory={isUnread && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
     >
       <Text variant="secondary" color="textMuted" numberOfLines={4}>
         {body}
       </Text>
-      <Text variant="secondary" color="textMuted">
+      <Text variant="badge" color="textMuted" style={styles.time}>
         {time}
       </Text>
     </ListRow>
@@ -61,6 +61,7 @@ const AlertRow = ({ notification, currentTime, timeZone, onOpen }) => {
 };
 
 const styles = StyleSheet.create({
+  time: { marginTop: spacing.xs },
   dot: { width: 10, height: 10, borderRadius: radius.full },
 });
 

@@ -5,6 +5,7 @@ import Button from '../../../common/components/Button';
 import NavigationHeader from '../../../common/components/NavigationHeader';
 import Screen from '../../../common/components/Screen';
 import StepIndicator from '../../../common/components/StepIndicator';
+import StepTitle from '../../../common/components/StepTitle';
 import Text from '../../../common/components/Text';
 import { useAnnouncement } from '../../../common/hooks/useAnnouncement';
 import { getErrorMessage } from '../../../common/utils/errors';
@@ -56,9 +57,7 @@ const OnboardingSteps = () => {
         labels={steps.map(({ name }) => t(`onboarding.steps.${name}.label`))}
         currentIndex={stepIndex}
       />
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <StepTitle>{title}</StepTitle>
       {message ? <Text color="textMuted">{message}</Text> : null}
       <ProfileFields formik={formik} schema={step.schema} />
       {isLastStep && (

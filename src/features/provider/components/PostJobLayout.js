@@ -7,7 +7,7 @@ import IconButton from '../../../common/components/IconButton';
 import NavigationHeader from '../../../common/components/NavigationHeader';
 import Screen from '../../../common/components/Screen';
 import StepIndicator from '../../../common/components/StepIndicator';
-import Text from '../../../common/components/Text';
+import StepTitle from '../../../common/components/StepTitle';
 import { useJobDraft } from '../hooks/useJobDraft';
 
 const STEPS = ['when', 'role', 'review'];
@@ -41,9 +41,7 @@ const PostJobLayout = ({ step, footer, children }) => {
         labels={STEPS.map((name) => t(`postJob.${name}.step`))}
         currentIndex={STEPS.indexOf(step)}
       />
-      <Text role="heading" variant="title">
-        {t(`postJob.${step}.heading`)}
-      </Text>
+      <StepTitle>{t(`postJob.${step}.heading`)}</StepTitle>
       {children}
       <ConfirmSheet
         isOpen={isDiscardOpen}

@@ -4,6 +4,7 @@ import Badge from '../../../common/components/Badge';
 import Card from '../../../common/components/Card';
 import ListRow from '../../../common/components/ListRow';
 import RemoteAvatar from '../../../common/components/RemoteAvatar';
+import { useIsLargeText } from '../../../common/hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 import { getApplicationBadge } from '../providerLabels';
 import ConfirmButton from './ConfirmButton';
@@ -16,6 +17,7 @@ const CONFIRMABLE_STATES = ['applied', 'accepted'];
  * `action` if given, and otherwise the application's state.
  */
 const TeacherCard = ({ teacher, application, subtitle, action, onPress, children }) => {
+  const isLargeText = useIsLargeText();
   const isConfirmable = CONFIRMABLE_STATES.includes(application?.state);
   const stateBadge = application && <Badge {...getApplicationBadge(application.state)} />;
 
@@ -28,7 +30,7 @@ const TeacherCard = ({ teacher, application, subtitle, action, onPress, children
           subtitle={subtitle}
           hasChevron={false}
           onPress={teacher.isDeleted ? undefined : onPress}
-          style={styles.summary}
+          style={[styles.summary, isLargeText && styles.fullWidth]}
         />
         {isConfirmable ? (
           <ConfirmButton key={application.id} applicationId={application.id} teacher={teacher} />
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: 0 },
+  fullWidth: { flexBasis: '100%' },
 });
 
 export default TeacherCard;

@@ -57,7 +57,7 @@ const WorkDatePicker = ({ days, onToggle, onChangeWeekdays }) => {
             coveredCount: getWorkDates(days).length,
             dayCount: days.length,
           })}
-          trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
+          accessory={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
         />

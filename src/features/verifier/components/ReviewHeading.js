@@ -4,33 +4,39 @@ import BadgeRow from '../../../common/components/BadgeRow';
 import RemoteAvatar from '../../../common/components/RemoteAvatar';
 import Text from '../../../common/components/Text';
 import UserStatusBadge from '../../../common/components/UserStatusBadge';
+import { useIsLargeText } from '../../../common/hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../jobs/jobLabels';
 import { formatQualification } from '../reviewLabels';
 
-const ReviewHeading = ({ review: { displayName, status, teacher, admin } }) => (
-  <View style={styles.row}>
-    <RemoteAvatar name={displayName} photoId={teacher?.photoId} size={56} />
-    <View style={styles.text}>
-      <Text role="heading" variant="heading">
-        {displayName}
-      </Text>
-      <Text variant="secondary" color="textMuted">
-        {teacher
-          ? joinDetails(formatQualification(teacher.qualified), teacher.localityName)
-          : joinDetails(admin.jobTitle, admin.organisation.name)}
-      </Text>
-      {status !== 'pending' && (
-        <BadgeRow style={styles.badges}>
-          <UserStatusBadge status={status} />
-        </BadgeRow>
-      )}
+const ReviewHeading = ({ review: { displayName, status, teacher, admin } }) => {
+  const isStacked = useIsLargeText();
+
+  return (
+    <View style={[styles.heading, !isStacked && styles.row]}>
+      <RemoteAvatar name={displayName} photoId={teacher?.photoId} size={56} />
+      <View style={!isStacked && styles.text}>
+        <Text role="heading" variant="heading">
+          {displayName}
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {teacher
+            ? joinDetails(formatQualification(teacher.qualified), teacher.localityName)
+            : joinDetails(admin.jobTitle, admin.organisation.name)}
+        </Text>
+        {status !== 'pending' && (
+          <BadgeRow style={styles.badges}>
+            <UserStatusBadge status={status} />
+          </BadgeRow>
+        )}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  heading: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
   badges: { marginTop: spacing.xs },
 });
