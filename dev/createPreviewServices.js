@@ -11,6 +11,7 @@ import FakeDateTimePicker from './fakes/FakeDateTimePicker';
 import { FakeExternalApps } from './fakes/FakeExternalApps';
 import { FakeFileCache } from './fakes/FakeFileCache';
 import { FakeFilePicker } from './fakes/FakeFilePicker';
+import { FakeFontScale } from './fakes/FakeFontScale';
 import { FakeHaptics } from './fakes/FakeHaptics';
 import FakeImageViewer from './fakes/FakeImageViewer';
 import { FakeLocation } from './fakes/FakeLocation';
@@ -41,7 +42,7 @@ export const createPreviewServices = (apiUrl) => {
     pushGateway: new FakePushGateway(),
     tokenStore: new FakeTokenStore(),
   };
-  window.fantailFakes = fakes;
+  window.fantailFakes = { ...fakes, fontScale: new FakeFontScale() };
 
   return {
     ...fakes,

@@ -15,17 +15,17 @@ const PDF_CONTENT = Buffer.from(
   '%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n',
 );
 
-async function chooseRole(page, title) {
+export async function chooseRole(page, title) {
   await getControl(page, 'radio', title).tap();
   await getButton(page, 'Continue').tap();
 }
 
-async function chooseSuburb(page, label, suburb) {
+export async function chooseSuburb(page, label, suburb) {
   await getControl(page, 'searchbox', label).fill(suburb.toLowerCase());
   await getButton(page, new RegExp(`^${suburb},`)).tap();
 }
 
-async function uploadDocument(page, label, fileName) {
+export async function uploadDocument(page, label, fileName) {
   await getButton(page, `${label}, Add a photo or file`).tap();
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -35,7 +35,7 @@ async function uploadDocument(page, label, fileName) {
   await expect(getButton(page, `View ${fileName}`)).toBeVisible();
 }
 
-async function submitWithConsent(page) {
+export async function submitWithConsent(page) {
   await page.getByRole('checkbox', { name: 'I consent' }).tap();
   await getButton(page, 'Submit').tap();
   await expect(getHeading(page, 'We’re checking your details')).toBeVisible();

@@ -1,0 +1,106 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { OUTPUT_DIRECTORY } from './output.js';
+import {
+  applyFontScale,
+  measureSheetOffset,
+  scrollContent,
+  waitForStableLayout,
+} from './pageScripts.js';
+
+const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 24, bottom: 16 } };
+const FAILING_IMPACTS = ['serious', 'critical'];
+const END_SCROLL_TOP = 1_000_000;
+// A shorter scroll reveals only the bottom padding.
+const MIN_SCROLL_DISTANCE = 24;
+
+// Closing a session would remove its safe-area override.
+const cdpSessions = new WeakMap();
+
+async function emulatePhone(page, { viewport, insets }) {
+  if (!cdpSessions.has(page)) cdpSessions.set(page, await page.context().newCDPSession(page));
+  await cdpSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(viewport);
+}
+
+async function saveScreenshot(page, fileName) {
+  await page.evaluate(waitForStableLayout);
+  // A sheet moves some time after the window or its content is resized.
+  await expect
+    .configure({ soft: true, timeout: 2000 })
+    .poll(() => page.evaluate(measureSheetOffset), `sheet offset in ${fileName}`)
+    .toBeLessThan(2);
+  // One round trip, where `page.screenshot` makes several.
+  const { data } = await cdpSessions
+    .get(page)
+    .send('Page.captureScreenshot', { optimizeForSpeed: true });
+  const filePath = path.join(OUTPUT_DIRECTORY, `${fileName}.png`);
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, data, 'base64');
+}
+
+async function saveEndScreenshot(page, fileName) {
+  if ((await page.evaluate(scrollContent, END_SCROLL_TOP)) > MIN_SCROLL_DISTANCE) {
+    // A virtualised list grows as it measures the rows that scrolling reveals.
+    do await page.evaluate(waitForStableLayout);
+    while ((await page.evaluate(scrollContent, END_SCROLL_TOP)) > 1);
+    await saveScreenshot(page, `${fileName}.end`);
+  }
+  await page.evaluate(scrollContent, 0);
+}
+
+async function expectNoViolations(page, label) {
+  // Without an `axeSource`, each analysis would inject the whole of axe again.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  // Legacy mode runs in `page` itself. The default opens another page for each analysis.
+  const { violations } = await new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const failures = violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(failures, `axe violations in ${label}`).toEqual([]);
+}
+
+/** Saves `<name>.<variant>.png` for each variant of the page as it is now, and runs axe. */
+export async function captureVariants(page, name) {
+  await emulatePhone(page, REGULAR_PHONE);
+  await page.evaluate(scrollContent, 0);
+  await saveScreenshot(page, `${name}.390-light`);
+  await expectNoViolations(page, `${name}, light`);
+  await saveEndScreenshot(page, `${name}.390-light`);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await saveScreenshot(page, `${name}.390-dark`);
+  await expectNoViolations(page, `${name}, dark`);
+
+  await emulatePhone(page, SMALL_PHONE);
+  await saveScreenshot(page, `${name}.320-dark`);
+  await saveEndScreenshot(page, `${name}.320-dark`);
+
+  await page.emulateMedia({ colorScheme: 'light' });
+  await saveScreenshot(page, `${name}.320-light`);
+
+  await emulatePhone(page, REGULAR_PHONE);
+  await page.evaluate(applyFontScale, 2);
+  await saveScreenshot(page, `${name}.390-text200`);
+  await saveEndScreenshot(page, `${name}.390-text200`);
+  await page.evaluate(applyFontScale, 1);
+  await page.evaluate(waitForStableLayout);
+}
+
+export const getSkeletons = (page) =>
+  page.getByRole('progressbar', { name: /^(Loading|Counting matches)$/ });
+
+/** As `captureVariants`, once no skeleton, spinner or toast remains. */
+export async function captureState(page, name) {
+  const spinners = page.locator('[aria-busy="true"]').filter({ visible: true });
+  await expect(getSkeletons(page).or(spinners).or(page.getByRole('status'))).toHaveCount(0);
+  await captureVariants(page, name);
+}
