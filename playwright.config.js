@@ -10,6 +10,7 @@ module.exports = defineConfig({
   // SWC compiles the server's decorators, so Playwright's Babel must skip those files.
   build: { external: ['**/server/{src,dev,test}/**'] },
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
