@@ -4,8 +4,7 @@ import { Client, escapeIdentifier } from 'pg';
 
 import { readDevelopmentEnvironment } from './settings.js';
 
-export const getDatabaseName = (databaseUrl) =>
-  decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+const getDatabaseName = (databaseUrl) => decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
 function replaceDatabaseName(databaseUrl, name) {
   const url = new URL(databaseUrl);
@@ -14,7 +13,7 @@ function replaceDatabaseName(databaseUrl, name) {
 }
 
 /** Runs a statement on the `postgres` database of the server that `databaseUrl` names. */
-export async function executeMaintenanceSql(databaseUrl, text, values) {
+async function executeMaintenanceSql(databaseUrl, text, values) {
   const client = new Client({
     connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
     connectionTimeoutMillis: 10_000,

@@ -1,8 +1,21 @@
+import { LOOPBACK_HOSTNAMES } from '../src/config/settings.js';
 import { DEMO_ACCOUNTS } from './seed/demo-people.js';
 
-/** The browser preview runs on another origin. A phone needs no CORS, so production has none. */
+const isPreviewOrigin = ({ headers, hostname }) =>
+  [hostname, ...LOOPBACK_HOSTNAMES].includes(URL.parse(headers.origin)?.hostname);
+
+/**
+ * The browser preview runs on another port of this computer. Any other site stays refused, since
+ * it could sign in to a demo account. A phone needs no CORS, so production has none.
+ */
 export function allowBrowserPreview(app) {
-  app.enableCors({ exposedHeaders: ['Retry-After'], maxAge: 600 });
+  app.enableCors((request, callback) =>
+    callback(null, {
+      origin: isPreviewOrigin(request),
+      exposedHeaders: ['Retry-After'],
+      maxAge: 600,
+    }),
+  );
 }
 
 /** Serves the dev entry point's one-tap accounts. */

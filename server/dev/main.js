@@ -8,23 +8,28 @@ import { SocketPushGateway } from '../src/realtime/socket-push.gateway.js';
 import { startApp } from '../src/start-app.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { addDemoRoutes, allowBrowserPreview } from './demo-routes.js';
-import { startMailInbox } from './mail-inbox.js';
+import { getInboxSmtpPort, startMailInbox } from './mail-inbox.js';
 import { DEMO_ACCOUNTS } from './seed/demo-people.js';
 import { seedDemoIfEmpty } from './seed/seed-demo.js';
 import { readDevelopmentEnvironment } from './settings.js';
 
-function printSummary(apiPort, inboxPort) {
-  console.log(`API:        http://localhost:${apiPort}`);
+function printSummary({ HOST, PORT }, inboxPort) {
+  console.log(`API:        http://localhost:${PORT}`);
   console.log(`Mail inbox: http://localhost:${inboxPort}`);
   console.log('Demo accounts (tap "Demo accounts" in the app, or read the code in the inbox):');
   for (const { email, description } of DEMO_ACCOUNTS) {
     console.log(`  ${email.padEnd(26)}${description}`);
+  }
+  if (HOST === '0.0.0.0') {
+    console.log('Anyone on your network can use these accounts, so upload no real documents.');
+    console.log('HOST=127.0.0.1 in server/.env keeps the API to this computer.');
   }
 }
 
 await runCommand(async () => {
   const environment = readDevelopmentEnvironment();
   const settings = parseSettings(environment);
+  const smtpPort = getInboxSmtpPort(settings.SMTP_URL);
   const logger = createLogger(settings.LOG_LEVEL);
   const clock = new Clock();
 
@@ -33,13 +38,10 @@ await runCommand(async () => {
   await seedDemoIfEmpty(settings, logger, clock.getCurrentTime());
 
   const webPort = Number(environment.MAIL_INBOX_PORT);
-  const findSignInCode = await startMailInbox({
-    smtpPort: Number(new URL(settings.SMTP_URL).port),
-    webPort,
-  });
+  const findSignInCode = await startMailInbox({ smtpPort, webPort });
   const app = await createApp({ settings, logger, clock, PushGateway: SocketPushGateway });
   allowBrowserPreview(app);
   addDemoRoutes(app, findSignInCode);
   await startApp(app);
-  printSummary(settings.PORT, webPort);
+  printSummary(settings, webPort);
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const SETTINGS = Symbol('SETTINGS');
 
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+export const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 function isHttpsOrLoopback(address) {
   const { protocol, hostname } = new URL(address);
