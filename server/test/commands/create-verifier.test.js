@@ -1,11 +1,9 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { describe, expect, it } from 'vitest';
 
 import { Database } from '../../src/database/database.js';
 import { createVerifier } from '../../src/users/create-verifier.js';
 import { readBody } from '../support/api-client.js';
+import { runCommand } from '../support/commands.js';
 import { bookTeacher, publishJob } from '../support/jobs.js';
 import {
   buildOrganisationRequest,
@@ -26,25 +24,15 @@ const EMAIL = 'sam@example.com';
 const grantVerifierRole = (email) =>
   createVerifier(server.app.get(Database), email, server.clock.getCurrentTime());
 
-const runCommand = (...commandArguments) =>
-  promisify(execFile)(
-    process.execPath,
-    ['--import', './dev/register-swc.js', 'src/commands/create-verifier.js', ...commandArguments],
-    {
-      cwd: new URL('../..', import.meta.url),
-      env: { ...process.env, DATABASE_URL: server.settings.DATABASE_URL },
-    },
-  );
-
 describe('the verifier:create command', () => {
   it('creates a verifier who can sign in', async () => {
-    await runCommand(' Sam@Example.com ');
+    await runCommand('create-verifier', ' Sam@Example.com ');
 
     expect(await signInByEmail(EMAIL)).toMatchObject({ role: 'verifier', status: 'verified' });
   });
 
   it('exits with its usage when the email is missing', async () => {
-    await expect(runCommand()).rejects.toMatchObject({
+    await expect(runCommand('create-verifier')).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('Usage: npm run verifier:create -- EMAIL'),
     });
