@@ -34,7 +34,7 @@ export const dataExportSchema = z
       id: z.string(),
       startDate: z.string(),
       endDate: z.string(),
-      notes: z.string(),
+      notes: textSchema,
       state: z.string(),
       createdAt: instantSchema,
     }),

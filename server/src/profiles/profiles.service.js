@@ -8,22 +8,8 @@ import { OrganisationsService } from '../organisations/organisations.service.js'
 import { TeamMembersRepository } from '../organisations/team-members.repository.js';
 import { TeachersRepository } from '../teachers/teachers.repository.js';
 import { UsersRepository } from '../users/users.repository.js';
-import { canEditOrganisation, UsersService } from '../users/users.service.js';
+import { UsersService } from '../users/users.service.js';
 import { VerifiedDetailsService } from '../verification/verified-details.service.js';
-
-function assertSectionsEditable(profile, request) {
-  const isEditable = {
-    teacher: Boolean(profile.teacher),
-    admin: Boolean(profile.admin),
-    organisation: Boolean(profile.admin) && canEditOrganisation(profile),
-  };
-  const section = Object.keys(isEditable).find((name) => request[name] && !isEditable[name]);
-  if (section) {
-    throw new ForbiddenError(
-      `${section} is denied to role=${profile.role} status=${profile.status}`,
-    );
-  }
-}
 
 @Injectable()
 @Dependencies(
@@ -65,7 +51,7 @@ export class ProfilesService {
     const { displayName, teacher, admin, organisation, ...contactSettings } = request;
     return this.database.runInTransaction(async () => {
       const profile = await this.usersService.lockCaller(account);
-      assertSectionsEditable(profile, request);
+      await this.#assertSectionsEditable(profile, request);
       await this.usersRepository.updateUser(profile.id, contactSettings);
       if (profile.role === 'verifier') {
         await this.usersRepository.updateUser(profile.id, { displayName });
@@ -83,6 +69,21 @@ export class ProfilesService {
       }
       return this.usersService.getUser(profile.id);
     });
+  }
+
+  async #assertSectionsEditable(profile, request) {
+    const isEditable = {
+      teacher: Boolean(profile.teacher),
+      admin: Boolean(profile.admin),
+      organisation:
+        Boolean(profile.admin) && (await this.usersService.canEditOrganisation(profile)),
+    };
+    const section = Object.keys(isEditable).find((name) => request[name] && !isEditable[name]);
+    if (section) {
+      throw new ForbiddenError(
+        `${section} is denied to role=${profile.role} status=${profile.status}`,
+      );
+    }
   }
 
   async #updateTeacher(userId, { photoId, sectors, homePoint, radiusKm, availableDays }) {

@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, not, or } from 'drizzle-orm';
 import { getVisibleName } from '../database/expressions.js';
 import { Keyset } from '../database/keyset.js';
 import { Repository } from '../database/repository.js';
-import { questions, users } from '../database/tables/index.js';
+import { providerAdmins, questions, users } from '../database/tables/index.js';
 
 const pinnedThenNewest = new Keyset('desc', [questions.pinned, questions.sequence]);
 
@@ -51,9 +51,11 @@ export class QuestionsRepository extends Repository {
         ...getTableColumns(questions),
         askerName: getVisibleName(users),
         askerRole: users.role,
+        askerOrganisationId: providerAdmins.organisationId,
         sortKey: pinnedThenNewest.sortKey,
       })
       .from(questions)
-      .innerJoin(users, eq(users.id, questions.askedBy));
+      .innerJoin(users, eq(users.id, questions.askedBy))
+      .leftJoin(providerAdmins, eq(providerAdmins.userId, users.id));
   }
 }

@@ -15,6 +15,11 @@ function presentQuestion(account, question) {
   return isAnonymous ? { ...question, askedBy: null, askerName: null } : question;
 }
 
+/** An admin who has left the organisation no longer hears from its jobs. */
+const shouldNotifyAsker = (account, { askedBy, askerRole, askerOrganisationId }) =>
+  askedBy !== account.id &&
+  (askerRole === 'teacher' || askerOrganisationId === account.organisationId);
+
 @Injectable()
 @Dependencies(
   QuestionsRepository,
@@ -80,7 +85,7 @@ export class QuestionsService {
       const { answer, pinned, hidden } = { ...question, ...changes };
       const isNewAnswer = answer !== question.answer;
       const answeredBy = isNewAnswer ? account.id : question.answeredBy;
-      const askerIds = question.askerRole === 'teacher' ? [question.askedBy] : [];
+      const askerIds = shouldNotifyAsker(account, question) ? [question.askedBy] : [];
       if (isNewAnswer) {
         await this.notificationsService.notifyUsers(askerIds, 'answered', {
           jobId: job.id,

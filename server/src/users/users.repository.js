@@ -86,13 +86,13 @@ export class UsersRepository extends Repository {
       .orderBy(verificationDocs.kind, verificationDocs.isReplacement);
   }
 
-  async listVerifiedAdminIds(organisationId) {
-    const admins = await this.orm
-      .select({ id: users.id })
-      .from(providerAdmins)
-      .innerJoin(users, eq(users.id, providerAdmins.userId))
-      .where(and(eq(providerAdmins.organisationId, organisationId), eq(users.status, 'verified')));
-    return admins.map(({ id }) => id);
+  listVerifiedAdminIds(organisationId) {
+    return this.#listAdminIds(organisationId, ['verified']);
+  }
+
+  async hasApprovedAdmin(organisationId) {
+    const adminIds = await this.#listAdminIds(organisationId, ['verified', 'suspended']);
+    return adminIds.length > 0;
   }
 
   listReceivedInvitations(email, now) {
@@ -102,5 +102,16 @@ export class UsersRepository extends Repository {
       .innerJoin(organisations, eq(organisations.id, teamInvitations.organisationId))
       .where(and(eq(teamInvitations.email, email), gt(teamInvitations.expiresAt, now)))
       .orderBy(teamInvitations.createdAt);
+  }
+
+  async #listAdminIds(organisationId, statuses) {
+    const admins = await this.orm
+      .select({ id: users.id })
+      .from(providerAdmins)
+      .innerJoin(users, eq(users.id, providerAdmins.userId))
+      .where(
+        and(eq(providerAdmins.organisationId, organisationId), inArray(users.status, statuses)),
+      );
+    return admins.map(({ id }) => id);
   }
 }

@@ -8,10 +8,6 @@ import { UsersRepository } from './users.repository.js';
 
 const getPoint = ({ lat, lng }) => ({ lat, lng });
 
-/** A colleague who is still being verified has no say over a verified organisation. */
-export const canEditOrganisation = ({ status, organisation }) =>
-  status === 'verified' || organisation.status !== 'verified';
-
 @Injectable()
 @Dependencies(UsersRepository, Clock)
 export class UsersService {
@@ -55,6 +51,11 @@ export class UsersService {
     return profile;
   }
 
+  /** An unverified admin has no say once a colleague has been approved, even if now suspended. */
+  async canEditOrganisation({ status, organisation }) {
+    return status === 'verified' || !(await this.usersRepository.hasApprovedAdmin(organisation.id));
+  }
+
   async #describeAdmin(profile) {
     const { admin, organisation, status } = profile;
     const adminIds = await this.usersRepository.listVerifiedAdminIds(organisation.id);
@@ -66,7 +67,7 @@ export class UsersService {
         // These can hold a door code.
         arrivalInstructions: status === 'verified' ? organisation.arrivalInstructions : '',
       },
-      canEditOrganisation: canEditOrganisation(profile),
+      canEditOrganisation: await this.canEditOrganisation(profile),
       isLastVerifiedAdmin: status === 'verified' && adminIds.length === 1,
     };
   }

@@ -75,7 +75,10 @@ export class ChecksService {
       if (check.isReplacement) {
         await this.checksRepository.promoteReplacement(check);
       }
-      if (outcome.result === 'fail' && profile.status === 'verified') {
+      if (profile.status !== 'verified') {
+        return;
+      }
+      if (outcome.result === 'fail') {
         await this.decisionsService.suspendLockedUser(profile, {
           verifierId,
           userId,

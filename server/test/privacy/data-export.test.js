@@ -2,8 +2,10 @@ import { describe, expect, it } from 'vitest';
 
 import { readBody } from '../support/api-client.js';
 import { createApplication } from '../support/applications.js';
-import { createNewUser } from '../support/people.js';
+import { publishJob } from '../support/jobs.js';
+import { createAdmin, createColleague, createNewUser } from '../support/people.js';
 import { setUpServer } from '../support/set-up-server.js';
+import { removeMember } from '../support/team.js';
 
 setUpServer();
 
@@ -23,11 +25,23 @@ describe('exporting personal data', () => {
   });
 
   it('includes the jobs that an admin posted', async () => {
-    const { admin, job } = await createApplication('confirmed');
+    const { admin, job } = await createApplication('confirmed', { notes: 'Bring a hat.' });
 
     const { postedJobs } = await exportData(admin);
 
-    expect(postedJobs).toMatchObject([{ id: job.id }]);
+    expect(postedJobs).toMatchObject([{ id: job.id, notes: 'Bring a hat.' }]);
+  });
+
+  it("omits the current notes of a removed admin's job", async () => {
+    const admin = await createAdmin();
+    const colleague = await createColleague(admin);
+    const job = await publishJob(admin);
+    await removeMember(colleague, admin);
+    await readBody(colleague.api.patch(`/jobs/${job.id}`).send({ notes: 'Door code 4821' }));
+
+    const { postedJobs } = await exportData(admin);
+
+    expect(postedJobs).toMatchObject([{ id: job.id, notes: null }]);
   });
 
   it("omits the booked teacher from an admin's export", async () => {

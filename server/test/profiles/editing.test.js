@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { uploadFile } from '../support/files.js';
-import { getProfile, updateProfile } from '../support/onboarding.js';
+import { getProfile, onboardAdmin, updateProfile } from '../support/onboarding.js';
 import { createAdmin, createColleague, createTeacher, createVerifier } from '../support/people.js';
 import { setUpServer } from '../support/set-up-server.js';
+import { suspendUser } from '../support/verification.js';
 
 setUpServer();
 
@@ -39,6 +40,14 @@ describe('editing a profile', () => {
     const profile = await updateProfile(teacher, { displayName: 'Mere Ngata' });
 
     expect(profile).toMatchObject({ displayName: 'Mere Ngata', pendingChanges: null });
+  });
+
+  it("applies a pending organisation's name at once", async () => {
+    const admin = await onboardAdmin();
+
+    const profile = await updateProfile(admin, { organisation: { name: 'Renamed' } });
+
+    expect(profile.admin.organisation.name).toBe('Renamed');
   });
 
   it("applies a verifier's name at once", async () => {
@@ -84,6 +93,16 @@ describe('a pending colleague of a verified organisation', () => {
 
   it('cannot edit the organisation', async () => {
     const colleague = await createPendingColleague();
+
+    const { status } = await colleague.api.patch('/me').send({ organisation: { name: 'Renamed' } });
+
+    expect(status).toBe(403);
+  });
+
+  it('cannot edit the organisation while its only approved admin is suspended', async () => {
+    const admin = await createAdmin();
+    const colleague = await createColleague(admin, { status: 'pending' });
+    await suspendUser(admin);
 
     const { status } = await colleague.api.patch('/me').send({ organisation: { name: 'Renamed' } });
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { readBody } from '../support/api-client.js';
 import { listEmailTitles } from '../support/deliveries.js';
-import { getJob } from '../support/jobs.js';
+import { getJob, publishJob } from '../support/jobs.js';
 import { listNotificationKinds, listNotifications } from '../support/notifications.js';
 import { createAdmin, createColleague, createTeacher } from '../support/people.js';
 import {
@@ -13,6 +13,7 @@ import {
 } from '../support/questions.js';
 import { setUpServer } from '../support/set-up-server.js';
 import { runQueuedTasks } from '../support/tasks.js';
+import { removeMember } from '../support/team.js';
 
 setUpServer();
 
@@ -192,5 +193,38 @@ describe('hiding a question', () => {
     await updateQuestion(admin, question, { hidden: false });
 
     expect(await listQuestions(await createTeacher(), job)).toHaveLength(1);
+  });
+});
+
+describe("answering an admin's question", () => {
+  async function createAdminQuestion() {
+    const asker = await createAdmin();
+    const question = await askQuestion(asker, await publishJob(asker));
+    return { asker, colleague: await createColleague(asker), question };
+  }
+
+  it('notifies her', async () => {
+    const { asker, colleague, question } = await createAdminQuestion();
+
+    await updateQuestion(colleague, question, { answer: 'Yes' });
+
+    expect(await listNotificationKinds(asker)).toEqual(['answered']);
+  });
+
+  it('does not notify her of her own answer', async () => {
+    const { asker, question } = await createAdminQuestion();
+
+    await updateQuestion(asker, question, { answer: 'Yes' });
+
+    expect(await listNotificationKinds(asker)).toEqual([]);
+  });
+
+  it('does not notify her once she is removed from the team', async () => {
+    const { asker, colleague, question } = await createAdminQuestion();
+    await removeMember(colleague, asker);
+
+    await updateQuestion(colleague, question, { answer: 'Yes' });
+
+    expect(await listNotificationKinds(asker)).toEqual([]);
   });
 });

@@ -15,3 +15,7 @@ export const acceptTeamInvitation = async (user, invitation, values) =>
   user.api
     .post(`/team/invitations/${invitation.id}/accept`)
     .send(await buildAdminRequest(user, values));
+
+export const sendRemoval = (admin, member) => admin.api.delete(`/team/members/${member.id}`);
+
+export const removeMember = (admin, member) => readBody(sendRemoval(admin, member));

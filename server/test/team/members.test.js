@@ -1,11 +1,16 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { readBody } from '../support/api-client.js';
 import { getJob, publishJob } from '../support/jobs.js';
 import { buildTeacherRequest } from '../support/onboarding.js';
 import { createAdmin, createColleague, createNewUser, createVerifier } from '../support/people.js';
 import { setUpServer } from '../support/set-up-server.js';
-import { acceptTeamInvitation, inviteColleague, listTeamMembers } from '../support/team.js';
+import {
+  acceptTeamInvitation,
+  inviteColleague,
+  listTeamMembers,
+  removeMember,
+  sendRemoval,
+} from '../support/team.js';
 import { verifyUser } from '../support/verification.js';
 
 setUpServer();
@@ -15,10 +20,6 @@ let admin;
 beforeEach(async () => {
   admin = await createAdmin({ displayName: 'Aroha Ngata' });
 });
-
-const sendRemoval = (caller, member) => caller.api.delete(`/team/members/${member.id}`);
-
-const removeMember = (member) => readBody(sendRemoval(admin, member));
 
 describe('a colleague who has accepted an invitation', () => {
   async function joinTeam() {
@@ -60,7 +61,7 @@ describe('removing a member', () => {
   it('ends her access at once', async () => {
     const colleague = await createColleague(admin);
 
-    await removeMember(colleague);
+    await removeMember(admin, colleague);
 
     expect((await colleague.api.get('/jobs')).status).toBe(403);
   });
@@ -69,14 +70,14 @@ describe('removing a member', () => {
     const colleague = await createColleague(admin);
     const job = await publishJob(colleague);
 
-    await removeMember(colleague);
+    await removeMember(admin, colleague);
 
     expect(await getJob(admin, job)).toMatchObject({ state: 'open' });
   });
 
   it('makes her pass every check again if she rejoins', async () => {
     const colleague = await createColleague(admin);
-    await removeMember(colleague);
+    await removeMember(admin, colleague);
 
     const { body } = await acceptTeamInvitation(
       colleague,
@@ -91,7 +92,7 @@ describe('removing a member', () => {
 
   it('does not lift her suspension', async () => {
     const colleague = await createColleague(admin, { status: 'suspended' });
-    await removeMember(colleague);
+    await removeMember(admin, colleague);
 
     const { status } = await colleague.api
       .post('/teachers')

@@ -107,6 +107,15 @@ describe('a renewal that passes', () => {
 
     expect(review.verifierNote).toBeNull();
   });
+
+  it('keeps the note of a user who was suspended meanwhile', async () => {
+    await attachDocument(teacher, 'police_vet');
+    await recordDecision(verifier, teacher, 'suspend', { note: 'A complaint is open.' });
+
+    const review = await recordCheck(verifier, teacher, 'police_vet');
+
+    expect(review.verifierNote).toBe('A complaint is open.');
+  });
 });
 
 describe('a renewal that fails', () => {
