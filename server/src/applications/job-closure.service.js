@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { ConflictError } from '../common/api-error.js';
+import { attemptEach } from '../common/attempt-each.js';
 import { Clock } from '../common/clock.js';
 import {
   ACTIVE_APPLICATION_STATES,
@@ -87,14 +88,13 @@ export class JobClosureService {
   }
 
   async completeOverdueJobs() {
-    for (const jobId of await this.applicationsRepository.listOverdueJobIds(
-      this.clock.getCurrentTime(),
-    )) {
-      await this.database.runInTransaction(async () => {
+    const jobIds = await this.applicationsRepository.listOverdueJobIds(this.clock.getCurrentTime());
+    await attemptEach(jobIds, (jobId) =>
+      this.database.runInTransaction(async () => {
         const [job] = await this.jobsRepository.lockJobs([jobId]);
         await this.#markCompleted(job);
-      });
-    }
+      }),
+    );
   }
 
   async #markCancelled(job) {

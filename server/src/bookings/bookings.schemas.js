@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { CHECK_KINDS, CHECK_RESULTS } from '../common/enums.js';
-import { createPageSchema, dateSchema, pageQuerySchema } from '../common/schemas.js';
+import { createPageSchema, dateRangeQuerySchema, pageQuerySchema } from '../common/schemas.js';
 import { jobSchema } from '../jobs/jobs.schemas.js';
 
 export const bookingQuerySchema = pageQuerySchema.extend({
@@ -31,8 +31,6 @@ export const checkRecordSchema = z
     isPoliceVetRenewalDue: z.boolean(),
   })
   .meta({ id: 'CheckRecord' });
-
-export const dateRangeQuerySchema = z.object({ startDate: dateSchema, endDate: dateSchema });
 
 export const hoursQuerySchema = pageQuerySchema.extend(dateRangeQuerySchema.shape);
 

@@ -2,11 +2,8 @@ import { Bind, Controller, Dependencies, Get, Query, StreamableFile } from '@nes
 
 import { Access } from '../common/access.js';
 import { CurrentAccount, Endpoint } from '../common/decorators.js';
-import {
-  bookedShiftPageSchema,
-  dateRangeQuerySchema,
-  hoursQuerySchema,
-} from './bookings.schemas.js';
+import { dateRangeQuerySchema } from '../common/schemas.js';
+import { bookedShiftPageSchema, hoursQuerySchema } from './bookings.schemas.js';
 import { HoursService } from './hours.service.js';
 
 @Controller('hours')

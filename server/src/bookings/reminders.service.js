@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 
+import { attemptEach } from '../common/attempt-each.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -20,17 +21,24 @@ export class RemindersService {
 
   async sendReminders() {
     const now = this.clock.getCurrentTime();
-    for (const { idempotencyKey, ...job } of await this.remindersRepository.listUnfilledJobs(now)) {
-      await this.database.runInTransaction(() =>
+    await Promise.all([this.#remindAdmins(now), this.#remindTeachers(now)]);
+  }
+
+  async #remindAdmins(now) {
+    const jobs = await this.remindersRepository.listUnfilledJobs(now);
+    await attemptEach(jobs, ({ idempotencyKey, ...job }) =>
+      this.database.runInTransaction(() =>
         this.notificationsService.notifyAdmins(job, 'open_job_reminder', { idempotencyKey }),
-      );
-    }
-    for (const { teacherId, ...references } of await this.remindersRepository.listStartingBookings(
-      now,
-    )) {
-      await this.database.runInTransaction(() =>
+      ),
+    );
+  }
+
+  async #remindTeachers(now) {
+    const bookings = await this.remindersRepository.listStartingBookings(now);
+    await attemptEach(bookings, ({ teacherId, ...references }) =>
+      this.database.runInTransaction(() =>
         this.notificationsService.notifyUsers([teacherId], 'booking_reminder', references),
-      );
-    }
+      ),
+    );
   }
 }

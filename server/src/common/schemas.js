@@ -13,6 +13,8 @@ export const dateSchema = z.iso
     'Expected a year from 1900 to 2999',
   );
 
+export const dateRangeQuerySchema = z.object({ startDate: dateSchema, endDate: dateSchema });
+
 export const timeSchema = z.iso.time({ precision: -1, abort: true });
 
 /** Serialises a Date in a response. */

@@ -34,11 +34,23 @@ export class FilesRepository extends Repository {
     return file;
   }
 
-  deleteUnattachedFiles(cutoff) {
+  listUnattachedFiles(cutoff) {
     return this.orm
+      .select({ id: files.id, ownerId: files.ownerId })
+      .from(files)
+      .where(and(lt(files.createdAt, cutoff), this.#isUnattached()));
+  }
+
+  /** Returns false if the file has been attached or deleted since it was listed. */
+  async deleteUnattachedFile(fileId) {
+    const { rowCount } = await this.orm
       .delete(files)
-      .where(and(lt(files.createdAt, cutoff), not(this.#isPhoto()), not(this.#isDocument())))
-      .returning();
+      .where(and(eq(files.id, fileId), this.#isUnattached()));
+    return rowCount > 0;
+  }
+
+  #isUnattached() {
+    return and(not(this.#isPhoto()), not(this.#isDocument()));
   }
 
   #isPhoto() {

@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { Access } from '../common/access.js';
 import { FieldError, NotFoundError } from '../common/api-error.js';
+import { attemptEach } from '../common/attempt-each.js';
 import { Clock } from '../common/clock.js';
 import { assertWithinDailyLimit } from '../common/daily-limit.js';
 import { Database } from '../database/database.js';
@@ -53,17 +54,17 @@ export class FilesService {
 
   /** The row commits only after the content is written, so a failed write leaves no record. */
   async uploadFile(account, upload) {
+    // Checked before the costly decoding, and again under the lock for parallel uploads.
+    await this.#assertWithinUploadLimit(account.id);
     const { name, contentType, content } = await sanitiseUpload(upload);
     return this.database.runInTransaction(async () => {
-      const now = this.clock.getCurrentTime();
       await this.usersService.lockCaller(account);
-      const usage = await this.filesRepository.measureDailyUploads(account.id, now);
-      assertWithinDailyLimit(DAILY_UPLOAD_LIMIT, usage, now);
+      await this.#assertWithinUploadLimit(account.id);
       const file = await this.filesRepository.insertFile({
         ownerId: account.id,
         name,
         contentType,
-        createdAt: now,
+        createdAt: this.clock.getCurrentTime(),
       });
       await this.fileStore.writeContent(file, content);
       return file;
@@ -107,12 +108,20 @@ export class FilesService {
     }
   }
 
-  deleteUnattachedFiles() {
-    return this.database.runInTransaction(async () => {
-      const cutoff = new Date(this.clock.getCurrentTime() - UNATTACHED_LIFETIME_MS);
-      for (const file of await this.filesRepository.deleteUnattachedFiles(cutoff)) {
-        await this.fileStore.deleteContent(file);
-      }
-    });
+  async deleteUnattachedFiles() {
+    const cutoff = new Date(this.clock.getCurrentTime() - UNATTACHED_LIFETIME_MS);
+    await attemptEach(await this.filesRepository.listUnattachedFiles(cutoff), (file) =>
+      this.database.runInTransaction(async () => {
+        if (await this.filesRepository.deleteUnattachedFile(file.id)) {
+          await this.fileStore.deleteContent(file);
+        }
+      }),
+    );
+  }
+
+  async #assertWithinUploadLimit(userId) {
+    const now = this.clock.getCurrentTime();
+    const usage = await this.filesRepository.measureDailyUploads(userId, now);
+    assertWithinDailyLimit(DAILY_UPLOAD_LIMIT, usage, now);
   }
 }

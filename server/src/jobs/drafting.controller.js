@@ -2,9 +2,9 @@ import { Bind, Body, Controller, Dependencies, Get, Post, Query } from '@nestjs/
 
 import { Access } from '../common/access.js';
 import { CurrentAccount, Endpoint } from '../common/decorators.js';
+import { dateRangeQuerySchema } from '../common/schemas.js';
 import { DraftingService } from './drafting.service.js';
 import {
-  calendarQuerySchema,
   calendarSchema,
   jobDefaultsSchema,
   jobPreviewRequestSchema,
@@ -35,7 +35,7 @@ export class DraftingController {
     access: Access.ADMIN,
     response: calendarSchema,
   })
-  @Bind(CurrentAccount(), Query({ schema: calendarQuerySchema }))
+  @Bind(CurrentAccount(), Query({ schema: dateRangeQuerySchema }))
   getCalendar(account, range) {
     return this.draftingService.getCalendar(account, range);
   }

@@ -63,8 +63,6 @@ export const jobDefaultsSchema = z
   })
   .meta({ id: 'JobDefaults' });
 
-export const calendarQuerySchema = z.object({ startDate: dateSchema, endDate: dateSchema });
-
 export const calendarSchema = z
   .object({
     days: z.array(

@@ -13,7 +13,7 @@ export const SMTP_CONNECTION_COUNT = 16;
 const MESSAGE_COMMANDS = ['RCPT TO', 'DATA'];
 
 /** Carries codes only, because the SMTP server's response quotes the address. */
-export class MailError extends Error {
+class MailError extends Error {
   constructor({ code, command, responseCode }) {
     super(`SMTP send failed: code=${code} responseCode=${responseCode}`);
     this.code = [code, responseCode].filter(Boolean).join(' ');

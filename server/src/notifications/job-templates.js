@@ -74,7 +74,8 @@ export const TEACHER_TEMPLATES = {
       { label: 'You asked', value: question.text },
       { label: 'Answer', value: question.answer },
     ],
-    isStillTrue: isQuestionVisible,
+    // The purge clears the answers of a deleted admin.
+    isStillTrue: (context) => isQuestionVisible(context) && context.question.answer !== null,
   },
 };
 

@@ -1,6 +1,6 @@
-import { and, eq, inArray, isNull, ne, notExists, notInArray } from 'drizzle-orm';
+import { and, eq, isNull, notExists, or } from 'drizzle-orm';
 
-import { ACTIVE_JOB_STATES } from '../common/enums.js';
+import { isAnyOf } from '../database/expressions.js';
 import { Repository } from '../database/repository.js';
 import {
   applications,
@@ -82,39 +82,28 @@ export class PurgeRepository extends Repository {
     await this.orm.delete(organisations).where(and(isOrganisation, notExists(ownJobs)));
   }
 
-  /** A release's reason can name its author, who is not recorded, so all of them are cleared. */
-  async clearReleaseReasons(organisationId) {
-    const jobIds = this.orm
+  /** Clears the job notes, answers and release reasons that can name the user. */
+  async clearAdminText(userId, organisationId) {
+    const isAuthor = eq(jobs.createdBy, userId);
+    const lockedJobs = await this.orm
       .select({ id: jobs.id })
       .from(jobs)
-      .where(eq(jobs.organisationId, organisationId));
+      .where(or(isAuthor, organisationId && eq(jobs.organisationId, organisationId)))
+      .orderBy(jobs.id)
+      .for('no key update');
+    const jobIds = lockedJobs.map(({ id }) => id);
+
+    await this.updateRows(jobs, isAuthor, { notes: '' });
+    await this.updateRows(questions, eq(questions.answeredBy, userId), {
+      answer: null,
+      answeredBy: null,
+      pinned: false,
+    });
+    // The author of a release is not recorded, so every reason on these jobs is cleared.
     const isRelease = and(
       eq(applications.withdrawalCause, 'released'),
-      inArray(applications.jobId, jobIds),
+      isAnyOf(applications.jobId, jobIds),
     );
     await this.updateRows(applications, isRelease, { reason: null });
-  }
-
-  /** Notes and answers can name their author. Those of an active job stay until it has finished. */
-  async clearDeletedAuthorsText() {
-    const deletedUserIds = this.orm
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.status, 'deleted'));
-    const isFinished = notInArray(jobs.state, ACTIVE_JOB_STATES);
-    const finishedJobIds = this.orm.select({ id: jobs.id }).from(jobs).where(isFinished);
-    await this.updateRows(
-      jobs,
-      and(inArray(jobs.createdBy, deletedUserIds), isFinished, ne(jobs.notes, '')),
-      { notes: '' },
-    );
-    await this.orm
-      .delete(questions)
-      .where(
-        and(
-          inArray(questions.answeredBy, deletedUserIds),
-          inArray(questions.jobId, finishedJobIds),
-        ),
-      );
   }
 }

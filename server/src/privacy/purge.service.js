@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 
+import { attemptEach } from '../common/attempt-each.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { FileStore } from '../files/file-store.js';
@@ -20,19 +21,21 @@ export class PurgeService {
     tasksService.registerHandler(Queue.PURGE_DELETED_USERS, () => this.purgeDeletedUsers());
   }
 
-  /** Files go first: a user is marked purged only once nothing of theirs remains. */
   async purgeDeletedUsers() {
-    for (const userId of await this.purgeRepository.listUnpurgedUserIds()) {
-      await this.fileStore.deleteOwnerDirectory(userId);
-      await this.database.runInTransaction(async () => {
-        const { organisation } = await this.usersRepository.lockProfile(userId);
-        await this.purgeRepository.purgeUser(userId, this.clock.getCurrentTime());
-        if (organisation) {
-          await this.purgeRepository.clearReleaseReasons(organisation.id);
-          await this.purgeRepository.purgeOrganisationWithoutMembers(organisation.id);
-        }
-      });
-    }
-    await this.purgeRepository.clearDeletedAuthorsText();
+    const userIds = await this.purgeRepository.listUnpurgedUserIds();
+    await attemptEach(userIds, (userId) => this.#purgeUser(userId));
+  }
+
+  /** Files go first: a user is marked purged only once nothing of theirs remains. */
+  async #purgeUser(userId) {
+    await this.fileStore.deleteOwnerDirectory(userId);
+    await this.database.runInTransaction(async () => {
+      const { organisation } = await this.usersRepository.lockProfile(userId);
+      await this.purgeRepository.clearAdminText(userId, organisation?.id);
+      await this.purgeRepository.purgeUser(userId, this.clock.getCurrentTime());
+      if (organisation) {
+        await this.purgeRepository.purgeOrganisationWithoutMembers(organisation.id);
+      }
+    });
   }
 }

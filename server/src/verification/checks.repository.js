@@ -1,4 +1,4 @@
-import { and, eq, lte, not } from 'drizzle-orm';
+import { and, eq, lte, notInArray } from 'drizzle-orm';
 
 import { Repository } from '../database/repository.js';
 import { users, verificationDocs } from '../database/tables/index.js';
@@ -41,16 +41,21 @@ export class ChecksRepository extends Repository {
     await this.updateCheck(id, { isReplacement: false });
   }
 
-  /** Lists verified users' current police vets dated on or before `lastDate`. */
-  listPoliceVetsUpTo(lastDate) {
+  /** Lists verified users' police vets dated up to `lastDate` that have no renewal in review. */
+  listUnrenewedPoliceVets(lastDate) {
+    const isPoliceVet = eq(verificationDocs.kind, 'police_vet');
+    const renewingUserIds = this.orm
+      .select({ userId: verificationDocs.userId })
+      .from(verificationDocs)
+      .where(and(isPoliceVet, verificationDocs.isReplacement));
     return this.orm
       .select({ userId: verificationDocs.userId, checkedAt: verificationDocs.checkedAt })
       .from(verificationDocs)
       .innerJoin(users, and(eq(users.id, verificationDocs.userId), eq(users.status, 'verified')))
       .where(
         and(
-          eq(verificationDocs.kind, 'police_vet'),
-          not(verificationDocs.isReplacement),
+          isPoliceVet,
+          notInArray(verificationDocs.userId, renewingUserIds),
           lte(verificationDocs.checkedAt, lastDate),
         ),
       );

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 
+import { attemptEach } from '../common/attempt-each.js';
 import { Clock } from '../common/clock.js';
 import { addDaysToDate, getZonedDate } from '../common/dates.js';
 import { Database } from '../database/database.js';
@@ -27,10 +28,10 @@ export class RenewalRemindersService {
     const today = getZonedDate(this.clock.getCurrentTime());
     const getCutoffDate = (dayCount) => getRenewalCutoffDate(addDaysToDate(today, dayCount));
     const finalCutoffDate = getCutoffDate(FINAL_REMINDER_DAYS);
-    const policeVets = await this.checksRepository.listPoliceVetsUpTo(
+    const policeVets = await this.checksRepository.listUnrenewedPoliceVets(
       getCutoffDate(FIRST_REMINDER_DAYS),
     );
-    for (const { userId, checkedAt } of policeVets) {
+    await attemptEach(policeVets, async ({ userId, checkedAt }) => {
       const template =
         checkedAt <= finalCutoffDate ? 'police_vet_final_reminder' : 'police_vet_first_reminder';
       await this.database.runInTransaction(() =>
@@ -38,6 +39,6 @@ export class RenewalRemindersService {
           idempotencyKey: `${template}:${checkedAt}`,
         }),
       );
-    }
+    });
   }
 }

@@ -84,17 +84,25 @@ describe('the limit of 120 sign-in calls a minute', () => {
 });
 
 describe('the limit of 600 authenticated calls a minute', () => {
-  it("refuses only that user's next call, on any route and session", async () => {
+  const listLocalities = (user) => user.api.get('/localities?query=Napier');
+
+  it('refuses the next call, on any route and session', async () => {
     const user = await createNewUser();
     const secondSession = await createSession(user);
-    const otherUser = await createNewUser();
-    const statuses = await repeatCall(600, () => user.api.get('/localities?query=Napier'));
+    const statuses = await repeatCall(600, () => listLocalities(user));
 
     const response = await secondSession.api.get('/me');
-    const otherUserResponse = await otherUser.api.get('/me');
 
     expect(statuses).toEqual([200]);
     expect(response.body).toMatchObject({ statusCode: 429, code: 'rate_limited' });
-    expect(otherUserResponse.status).toBe(200);
+  });
+
+  it('does not affect another user', async () => {
+    const user = await createNewUser();
+    await repeatCall(601, () => listLocalities(user));
+
+    const { status } = await listLocalities(await createNewUser());
+
+    expect(status).toBe(200);
   });
 });

@@ -163,6 +163,14 @@ describe('the daily upload limit', () => {
     ]);
   });
 
+  it('refuses a further upload before decoding it', async () => {
+    await sendFiles(30);
+
+    const { body } = await sendFile(user, Buffer.from('not an image'));
+
+    expect(body.code).toBe('upload_limit_reached');
+  });
+
   it('resets after 24 hours', async () => {
     await sendFiles(30);
     server.clock.advanceTime({ hours: 24 });

@@ -2,6 +2,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { Queue } from '../../src/tasks/queues.js';
 import { readBody, readItems } from '../support/api-client.js';
+import { createApplication, runAction } from '../support/applications.js';
+import { listEmailTitles } from '../support/deliveries.js';
 import { listStoredFilePaths, PDF_CONTENT, uploadFile, uploadPhoto } from '../support/files.js';
 import { applyForJob, bookTeacher, getJob, publishJob } from '../support/jobs.js';
 import {
@@ -14,9 +16,10 @@ import {
   updateProfile,
 } from '../support/onboarding.js';
 import { createAdmin, createColleague, createTeacher, createVerifier } from '../support/people.js';
+import { listQuestions } from '../support/questions.js';
 import { setUpServer } from '../support/set-up-server.js';
 import { runQueuedTasks, runScheduledTask } from '../support/tasks.js';
-import { inviteColleague } from '../support/team.js';
+import { inviteColleague, removeMember } from '../support/team.js';
 import { server } from '../support/test-server.js';
 import { recordCheck, recordDecision, verifyUser } from '../support/verification.js';
 
@@ -233,20 +236,37 @@ describe('purging an admin whose job a colleague still runs', () => {
     const job = await publishJob(admin, { notes: `Bring a hat. ${NAME}` });
     await askAndAnswer(job, { teacher, text: 'Parking?', admin, answer: `Yes. ${NAME}` });
     await deleteAndPurge(admin);
-    return { colleague, job };
+    return { colleague, teacher, job };
   }
 
-  it('keeps its notes while it is open', async () => {
-    const { colleague, job } = await purgeAuthorOfOpenJob();
+  it('clears her notes and answers while it is open', async () => {
+    await purgeAuthorOfOpenJob();
 
-    expect(await getJob(colleague, job)).toMatchObject({ notes: job.notes });
+    expect(await searchDatabase([NAME])).toEqual([]);
   });
 
-  it('clears her notes and answers at the first purge after it ends', async () => {
-    await purgeAuthorOfOpenJob();
-    await completeJobs();
+  it('leaves the question for the colleague to answer', async () => {
+    const { colleague, job } = await purgeAuthorOfOpenJob();
 
-    await runScheduledTask(Queue.PURGE_DELETED_USERS);
+    expect(await listQuestions(colleague, job)).toMatchObject([{ text: 'Parking?', answer: null }]);
+  });
+
+  it('cancels a queued email of her answer', async () => {
+    const { teacher } = await purgeAuthorOfOpenJob();
+
+    await runQueuedTasks();
+
+    expect(listEmailTitles(teacher)).toEqual(['New job 4.0 km away']);
+  });
+});
+
+describe('purging an admin who was removed from her team', () => {
+  it('clears the release reason on a job that she posted', async () => {
+    const { admin, application } = await createApplication('confirmed');
+    await runAction(admin, application, 'release', { reason: `Ring ${NAME}.` });
+    await removeMember(await createColleague(admin), admin);
+
+    await deleteAndPurge(admin);
 
     expect(await searchDatabase([NAME])).toEqual([]);
   });

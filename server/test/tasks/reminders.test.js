@@ -4,6 +4,7 @@ import { Queue } from '../../src/tasks/queues.js';
 import { runAction } from '../support/applications.js';
 import { createBookedJob, createMatchedJob, listEmailTitles } from '../support/deliveries.js';
 import { listNotifications } from '../support/notifications.js';
+import { attachDocument } from '../support/onboarding.js';
 import { createAdmin, createColleague, createTeacher } from '../support/people.js';
 import { setUpServer } from '../support/set-up-server.js';
 import { runQueuedTasks, runScheduledTask } from '../support/tasks.js';
@@ -18,7 +19,8 @@ function runTaskAt(queue, localTime) {
 }
 
 const sendJobRemindersAt = (localTime) => runTaskAt(Queue.SEND_JOB_REMINDERS, localTime);
-const sendVetRemindersOn = (date) => runTaskAt(Queue.SEND_POLICE_VET_REMINDERS, `${date}T10:00`);
+const sendPoliceVetRemindersOn = (date) =>
+  runTaskAt(Queue.SEND_POLICE_VET_REMINDERS, `${date}T10:00`);
 
 async function listReminderTitles(user) {
   const notifications = await listNotifications(user);
@@ -140,7 +142,7 @@ describe('the reminders of a police vet that is three years old on 10 May 2027',
   ])('%s', async (_behaviour, date, expectedTitles) => {
     const teacher = await createTeacher({ policeVetDate });
 
-    await sendVetRemindersOn(date);
+    await sendPoliceVetRemindersOn(date);
 
     expect(await listReminderTitles(teacher)).toEqual(expectedTitles);
   });
@@ -149,7 +151,7 @@ describe('the reminders of a police vet that is three years old on 10 May 2027',
     const teacher = await createTeacher({ policeVetDate });
 
     for (const date of ['2027-02-09', '2027-02-09', '2027-02-10', '2027-04-10', '2027-04-11']) {
-      await sendVetRemindersOn(date);
+      await sendPoliceVetRemindersOn(date);
       await runQueuedTasks();
     }
 
@@ -159,15 +161,24 @@ describe('the reminders of a police vet that is three years old on 10 May 2027',
   it('are sent to an admin too', async () => {
     const admin = await createAdmin({ policeVetDate });
 
-    await sendVetRemindersOn('2027-02-09');
+    await sendPoliceVetRemindersOn('2027-02-09');
 
     expect(await listReminderTitles(admin)).toEqual([FIRST_TITLE]);
+  });
+
+  it('are not sent while a renewal awaits review', async () => {
+    const teacher = await createTeacher({ policeVetDate });
+    await attachDocument(teacher, 'police_vet');
+
+    await sendPoliceVetRemindersOn('2027-02-09');
+
+    expect(await listReminderTitles(teacher)).toEqual([]);
   });
 
   it('are not sent to a suspended teacher', async () => {
     const teacher = await createTeacher({ policeVetDate, status: 'suspended' });
 
-    await sendVetRemindersOn('2027-02-09');
+    await sendPoliceVetRemindersOn('2027-02-09');
 
     expect(await listReminderTitles(teacher)).toEqual([]);
   });
