@@ -53,6 +53,7 @@ CREATE TABLE "jobs" (
 	"age_group" text NOT NULL,
 	"qualified_required" boolean NOT NULL,
 	"notes" text DEFAULT '' NOT NULL,
+	"notes_edited_by" uuid,
 	"auto_confirm" boolean DEFAULT false NOT NULL,
 	"hourly_rate_cents" integer,
 	"state" "job_state" DEFAULT 'open' NOT NULL,
@@ -262,6 +263,7 @@ ALTER TABLE "job_shifts" ADD CONSTRAINT "job_shifts_job_id_jobs_id_fk" FOREIGN K
 ALTER TABLE "job_shifts" ADD CONSTRAINT "job_shifts_teacher_id_users_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_organisation_id_organisations_id_fk" FOREIGN KEY ("organisation_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_notes_edited_by_users_id_fk" FOREIGN KEY ("notes_edited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_filled_by_users_id_fk" FOREIGN KEY ("filled_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_asked_by_users_id_fk" FOREIGN KEY ("asked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -85,7 +85,8 @@ export class JobPresenter {
           unavailableReason: getClosedReason(job, now) ?? unmetConditions.get(job.id)[0] ?? null,
           canWithdraw: job.isActive && WITHDRAWABLE_APPLICATION_STATES.includes(application?.state),
           shifts: filterByTeacher(job.shifts, teacherId),
-          contact: filterByJob(contacts, job)[0] ?? null,
+          // Arrival instructions can hold a door code, so they end with the job.
+          contact: (job.isActive && filterByJob(contacts, job)[0]) || null,
         },
       };
     });

@@ -61,7 +61,7 @@ const teacherViewSchema = z
         arrivalInstructions: z.string(),
       })
       .nullable()
-      .describe("Present while the teacher's application is confirmed."),
+      .describe("Present while the teacher's application is confirmed and the job is active."),
   })
   .meta({ id: 'TeacherView' });
 

@@ -70,7 +70,7 @@ export class PostingService {
     await this.database.runInTransaction(async () => {
       const job = await this.jobsService.lockReadableRow(account, jobId);
       assertJobActive(job, this.clock.getCurrentTime());
-      await this.jobsRepository.updateJob(jobId, { notes });
+      await this.jobsRepository.updateJob(jobId, { notes, notesEditedBy: account.id });
       await this.jobEventsService.emitEvent('application:updated', job);
     });
     return this.jobsService.getJob(account, jobId);

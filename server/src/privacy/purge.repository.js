@@ -84,7 +84,7 @@ export class PurgeRepository extends Repository {
 
   /** Clears the job notes, answers and release reasons that can name the user. */
   async clearAdminText(userId, organisationId) {
-    const isAuthor = eq(jobs.createdBy, userId);
+    const isAuthor = or(eq(jobs.createdBy, userId), eq(jobs.notesEditedBy, userId));
     const lockedJobs = await this.orm
       .select({ id: jobs.id })
       .from(jobs)

@@ -25,7 +25,7 @@ const hasRenewalUpload = sql`exists ${selectFromChecks(sql`id`, sql`kind = 'poli
 const longestWaitFirst = new Keyset('asc', [users.submittedAt, users.id]);
 // An uploaded renewal has no date yet, and so sorts before every vet that is merely due.
 const renewalSortDate = sql`coalesce(${verificationDocs.checkedAt}, '-infinity')`;
-const uploadedThenOldestVet = new Keyset('asc', [renewalSortDate, verificationDocs.userId]);
+const uploadedThenOldestPoliceVet = new Keyset('asc', [renewalSortDate, verificationDocs.userId]);
 
 /** Joins a user to their uploaded renewal, or else to their police vet if it is due. */
 const isRenewalOfUser = (today) =>
@@ -56,7 +56,7 @@ const matchesSearch = (query) =>
 
 function chooseOrder({ queue, status }) {
   if (queue === 'renewals') {
-    return uploadedThenOldestVet;
+    return uploadedThenOldestPoliceVet;
   }
   return queue || status === 'pending' ? longestWaitFirst : byName;
 }

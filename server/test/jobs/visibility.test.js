@@ -190,6 +190,18 @@ describe('a provider', () => {
 describe('a teacher', () => {
   const organisation = { arrivalInstructions: 'Use the side gate' };
 
+  it('loses the contact and arrival instructions when the job ends', async () => {
+    const admin = await createAdmin();
+    const teacher = await createTeacher();
+    const job = await publishJob(admin);
+    await bookTeacher(admin, job, teacher);
+    server.clock.advanceTime({ days: 1 });
+
+    const { teacherView } = await getJob(teacher, job);
+
+    expect(teacherView.contact).toBeNull();
+  });
+
   it('receives the contact and arrival instructions once booked', async () => {
     const admin = await createAdmin({ organisation });
     const teacher = await createTeacher();

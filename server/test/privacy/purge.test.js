@@ -245,6 +245,20 @@ describe('purging an admin whose job a colleague still runs', () => {
     expect(await searchDatabase([NAME])).toEqual([]);
   });
 
+  it("clears the notes that she edited on a colleague's job", async () => {
+    const colleague = await createAdmin();
+    const admin = await createColleague(colleague);
+    const job = await publishJob(colleague);
+    await admin.api
+      .patch(`/jobs/${job.id}`)
+      .send({ notes: `Ask for ${NAME}.` })
+      .expect(200);
+
+    await deleteAndPurge(admin);
+
+    expect(await searchDatabase([NAME])).toEqual([]);
+  });
+
   it('leaves the question for the colleague to answer', async () => {
     const { colleague, job } = await purgeAuthorOfOpenJob();
 

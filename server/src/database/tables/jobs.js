@@ -53,6 +53,7 @@ export const jobs = pgTable(
     ageGroup: text().notNull(),
     qualifiedRequired: boolean().notNull(),
     notes: text().notNull().default(''),
+    notesEditedBy: createUserReference(),
     autoConfirm: boolean().notNull().default(false),
     hourlyRateCents: integer(),
     state: jobStateEnum().notNull().default('open'),
