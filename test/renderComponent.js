@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import SheetProvider from '../src/common/components/SheetProvider';
 import ToastHost from '../src/common/components/ToastHost';
 import { ServicesContext } from '../src/common/hooks/useServices';
 import { ThemeProvider } from '../src/theme';
@@ -22,7 +22,7 @@ export const renderComponent = (element, { services } = {}) => {
       <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
         <ServicesContext value={allServices}>
           <ThemeProvider>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetProvider>{children}</SheetProvider>
             <ToastHost />
           </ThemeProvider>
         </ServicesContext>

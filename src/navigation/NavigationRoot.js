@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import SheetProvider from '../common/components/SheetProvider';
 import { useTheme } from '../theme';
 
 const createNavigationTheme = ({ colorScheme, colors }) => ({
@@ -24,7 +24,7 @@ const NavigationRoot = ({ children, ...containerProps }) => {
 
   return (
     <NavigationContainer theme={navigationTheme} {...containerProps}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
     </NavigationContainer>
   );
 };

@@ -4,7 +4,9 @@ import { apiMock, createPage } from '../../test/apiMock';
 import { createApplication, createBookedJob, createTeacherJob } from '../../test/factories/jobs';
 import { createTeacher } from '../../test/factories/users';
 import { getLatestSocket } from '../../test/fakeSocket';
+import { pressButton } from '../../test/providerApp';
 import { closeApp, renderApp } from '../../test/renderApp';
+import { advanceTime } from '../../test/renderWithProviders';
 import JobCard from '../features/teacher/components/JobCard';
 
 // Records each render of the real component.
@@ -47,6 +49,18 @@ describe('TeacherNavigator', () => {
 
     expect(await screen.findByText('You’re offline. Reconnect to apply.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  });
+
+  it('closes an open sheet when a notification opens a job', async () => {
+    const { services } = await renderApp({ user: createTeacher() });
+    await pressButton('Your account');
+    await pressButton(/Delete account/);
+    await screen.findByText('Delete your account?');
+
+    act(() => services.pushGateway.emitPress({ jobId: createTeacherJob().id }));
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Delete your account?')).not.toBeOnTheScreen();
   });
 
   it('opens a listed booking’s address while offline', async () => {

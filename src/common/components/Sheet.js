@@ -10,7 +10,7 @@ import Text from './Text';
 
 /**
  * A modal bottom sheet as tall as its content. `onClose` must set `isOpen` to false. The content
- * renders under `BottomSheetModalProvider`, outside the screen's navigation and Formik contexts.
+ * renders under `SheetProvider`, outside the screen's navigation and Formik contexts.
  */
 const Sheet = ({ isOpen, onClose, title, children, footer }) => {
   const { t } = useTranslation();

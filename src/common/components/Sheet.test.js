@@ -4,6 +4,7 @@ import { BackHandler } from 'react-native';
 
 import { renderComponent } from '../../../test/renderComponent';
 import Sheet from './Sheet';
+import SheetProvider from './SheetProvider';
 
 const openSheet = async () => {
   const onClose = jest.fn();
@@ -27,6 +28,10 @@ const mockBackButton = () => {
   return () => [...listeners].some((listener) => listener());
 };
 
+const getScreenImportance = () =>
+  screen.UNSAFE_getByType(SheetProvider).findAllByProps({ collapsable: false })[0].props
+    .importantForAccessibility;
+
 describe('Sheet', () => {
   it('removes its content when isOpen becomes false', async () => {
     const { closeSheet } = await openSheet();
@@ -43,6 +48,20 @@ describe('Sheet', () => {
     await act(() => jest.runOnlyPendingTimersAsync());
 
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('hides the screen from TalkBack while open', async () => {
+    await openSheet();
+
+    expect(getScreenImportance()).toBe('no-hide-descendants');
+  });
+
+  it('exposes the screen to TalkBack once closed', async () => {
+    const { closeSheet } = await openSheet();
+
+    closeSheet();
+
+    expect(getScreenImportance()).toBe('auto');
   });
 
   it('calls onClose from the Close button', async () => {

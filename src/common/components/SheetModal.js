@@ -1,9 +1,11 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, useTheme } from '../../theme';
+import { RegisterSheetContext } from './SheetProvider';
 
 // The library's own background and handle are announced as sliders named "Bottom Sheet".
 const Background = ({ style }) => <View style={[style, styles.background]} />;
@@ -41,7 +43,14 @@ const SheetModal = ({ onClose, children }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
+  const navigation = useContext(NavigationContext);
+  const registerSheet = useContext(RegisterSheetContext);
   const requestClose = useEffectEvent(() => onClose());
+
+  useEffect(() => registerSheet(), [registerSheet]);
+
+  // A notification press or a link can open another screen, which the sheet would cover.
+  useEffect(() => navigation?.addListener('blur', () => requestClose()), [navigation]);
   // `onDismiss` also fires after unmounting, when `onClose` could close a sheet opened since.
   // A state update is ignored by then.
   const [isDismissed, setIsDismissed] = useState(false);
