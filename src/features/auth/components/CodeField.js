@@ -38,7 +38,8 @@ const CodeField = ({ value, hasError, onChange }) => {
         aria-label={t('auth.code.label')}
         value={value}
         autoFocus
-        caretHidden
+        // `caretHidden` would also remove Android's long-press Paste menu.
+        selectionHandleColor="transparent"
         inputMode="numeric"
         autoComplete="one-time-code"
         keyboardAppearance={colorScheme}
