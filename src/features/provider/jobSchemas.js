@@ -69,4 +69,4 @@ export const getScheduleErrors = (values, clock) => getErrors(scheduleSchema, va
 
 export const getRoleErrors = (values) => getErrors(roleSchema, values);
 
-export const getFirstError = (errors) => Object.values(errors)[0];
+export const hasErrors = (errors) => Object.keys(errors).length > 0;

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { jobDraftKeys } from '../../../api/queryKeys';
 import { useCurrentTime } from '../../../common/hooks/useCurrentTime';
@@ -15,6 +16,10 @@ export const useJobDraft = () => useDraft('job');
 export const useJobForm = () => {
   const { admin, timeZone } = useCurrentUser();
   const { draft, saveDraft } = useJobDraft();
+  // A screen keeps showing a published or discarded draft while it animates out.
+  const [lastDraft, setLastDraft] = useState(draft);
+  if (draft !== null && draft !== lastDraft) setLastDraft(draft);
+
   const currentTime = useCurrentTime();
   const { data: defaults = OFFLINE_DEFAULTS[admin.organisation.type] } = useQuery({
     queryKey: jobDraftKeys.defaults(),
@@ -24,7 +29,7 @@ export const useJobForm = () => {
     date: getZonedDate(currentTime, timeZone),
     time: getZonedTime(currentTime, timeZone),
   };
-  const values = resolveJobValues(draft, defaults, clock);
+  const values = resolveJobValues(lastDraft, defaults, clock);
 
   // Each step is saved whole, so that defaults which arrive later cannot change what was seen.
   const saveSchedule = (changes) => {

@@ -4,7 +4,8 @@ import { jobDraftKeys, jobKeys } from '../../../api/queryKeys';
 import { postingApi } from '../api/postingApi';
 import { useJobDraft } from './useJobDraft';
 
-export const usePublishJob = () => {
+/** `onPublished(job)` is called even if the admin has gone back to an earlier step meanwhile. */
+export const usePublishJob = ({ onPublished }) => {
   const queryClient = useQueryClient();
   const { saveDraft, clearDraft } = useJobDraft();
 
@@ -17,6 +18,7 @@ export const usePublishJob = () => {
       clearDraft();
       queryClient.setQueryData(jobKeys.detail(job.id), job);
       queryClient.invalidateQueries({ queryKey: jobDraftKeys.defaults() });
+      onPublished(job);
     },
     onSettled: () => {
       queryClient.invalidateQueries({ queryKey: jobKeys.lists() });

@@ -26,16 +26,19 @@ const PostJobReviewScreen = ({ navigation }) => {
   const days = useJobDays(values, getScheduleErrors(values, clock));
   // The screen outlives its draft while it animates away after publishing or discarding.
   const previewQuery = useJobPreview(createPreviewRequest(values, days), { enabled: hasDraft });
-  const publishMutation = usePublishJob();
+
   const request = createJobRequest(values, days);
   const workDates = previewQuery.data?.workDates ?? getWorkDates(days);
+
+  // Reusing the existing route keeps the tabs mounted.
+  const openJob = (jobId) => {
+    const [tabsRoute] = navigation.getState().routes;
+    navigation.reset({ index: 1, routes: [tabsRoute, { name: 'Job', params: { jobId } }] });
+  };
+
+  const publishMutation = usePublishJob({ onPublished: (job) => openJob(job.id) });
   const isAlreadyPublished = publishMutation.error?.code === 'job_id_reused';
-
-  const openJob = (jobId) =>
-    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Job', params: { jobId } }] });
-
-  const publishJob = (id) =>
-    publishMutation.mutate({ ...request, id }, { onSuccess: (job) => openJob(job.id) });
+  const publishJob = (id) => publishMutation.mutate({ ...request, id });
 
   const openPublishedJob = () => {
     publishMutation.reset();

@@ -4,6 +4,7 @@ import { apiMock, createErrorReply, createPage, getRequests } from '../../../../
 import { createAdminJob, createApplication } from '../../../../test/factories/jobs';
 import { openPostJob, pickValue, pressButton, pressControl } from '../../../../test/providerApp';
 import { closeApp } from '../../../../test/renderApp';
+import { advanceTime } from '../../../../test/renderWithProviders';
 
 const openReviewStep = async (options) => {
   const result = await openPostJob(options);
@@ -27,14 +28,35 @@ describe('PostJobReviewScreen', () => {
     expect(getRequests('post', invitationsUrl)).toHaveLength(1);
   });
 
-  it('leads back from the published job to Jobs, with no draft left', async () => {
+  it('leads back from the published job to Jobs', async () => {
     await openReviewStep();
     await pressButton('Publish job');
 
     await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Jobs' })).toBeOnTheScreen();
+  });
+
+  it('leaves no draft after publishing', async () => {
+    await openReviewStep();
+    await pressButton('Publish job');
+
+    await pressButton('Back');
+
     expect(screen.queryByText('Finish your draft')).not.toBeOnTheScreen();
+  });
+
+  it('opens a job whose response arrives after going back a step', async () => {
+    let sendResponse;
+    await openReviewStep();
+    apiMock.onPost('/jobs').reply(() => new Promise((resolve) => (sendResponse = resolve)));
+    await pressButton('Publish job');
+    await pressButton('Back');
+
+    sendResponse([201, createAdminJob()]);
+    await advanceTime(1000);
+
+    expect(screen.getByRole('heading', { name: 'Manage job' })).toBeOnTheScreen();
   });
 
   it('shows how many relievers match', async () => {

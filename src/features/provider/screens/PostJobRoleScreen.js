@@ -13,7 +13,7 @@ import AgeGroupField from '../components/AgeGroupField';
 import NotesField from '../components/NotesField';
 import PostJobLayout from '../components/PostJobLayout';
 import { useJobForm } from '../hooks/useJobDraft';
-import { getFirstError, getRoleErrors } from '../jobSchemas';
+import { getRoleErrors, hasErrors } from '../jobSchemas';
 
 const PostJobRoleScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ const PostJobRoleScreen = ({ navigation }) => {
   const openNextStep = () => {
     setTouched({ ageGroup: true, hourlyRate: true });
     Keyboard.dismiss();
-    if (getFirstError(errors)) return;
+    if (hasErrors(errors)) return;
 
     saveRole();
     navigation.navigate('PostJobReview');

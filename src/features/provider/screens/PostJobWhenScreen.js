@@ -11,7 +11,7 @@ import WorkDatePicker from '../components/WorkDatePicker';
 import { useJobForm } from '../hooks/useJobDraft';
 import { useJobDays } from '../hooks/usePostingQueries';
 import { getWorkDates, selectWorkWeekdays, toggleWorkDate } from '../jobDraft';
-import { getFirstError, getScheduleErrors } from '../jobSchemas';
+import { getScheduleErrors, hasErrors } from '../jobSchemas';
 
 const PostJobWhenScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -28,11 +28,7 @@ const PostJobWhenScreen = ({ navigation }) => {
     <PostJobLayout
       step="when"
       footer={
-        <Button
-          label={t('postJob.next')}
-          isDisabled={Boolean(getFirstError(errors))}
-          onPress={openNextStep}
-        />
+        <Button label={t('postJob.next')} isDisabled={hasErrors(errors)} onPress={openNextStep} />
       }
     >
       {values.hasMovedDates && <Notice tone="warning" message={t('postJob.datesMoved')} />}
