@@ -2,6 +2,9 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { sessionEnded, sessionStarted } from './sessionSlice';
 
+/** The entry that `useFlag` stores. It holds nothing that the user typed. */
+export const FLAGS_DRAFT_NAME = 'flags';
+
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {},
@@ -20,8 +23,9 @@ export const draftsSlice = createSlice({
   },
   selectors: {
     selectDraft: (drafts, name) => drafts[name] ?? null,
+    selectHasDrafts: (drafts) => Object.keys(drafts).some((name) => name !== FLAGS_DRAFT_NAME),
   },
 });
 
 export const { draftCleared, draftSaved } = draftsSlice.actions;
-export const { selectDraft } = draftsSlice.selectors;
+export const { selectDraft, selectHasDrafts } = draftsSlice.selectors;

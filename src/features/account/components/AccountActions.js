@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import ListRow from '../../../common/components/ListRow';
 import RowGroup from '../../../common/components/RowGroup';
-import { useSignOut } from '../../../common/hooks/useSignOut';
 import DataExportRow from './DataExportRow';
 import DeleteAccountSheet from './DeleteAccountSheet';
 import LinkRow from './LinkRow';
+import SignOutRow from './SignOutRow';
 
 const AccountActions = ({ user }) => {
   const { t } = useTranslation();
-  const { signOut, isSigningOut } = useSignOut();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   return (
@@ -18,13 +17,7 @@ const AccountActions = ({ user }) => {
       <RowGroup>
         <LinkRow routeName="About" icon="information-circle" title={t('account.about.title')} />
         <DataExportRow />
-        <ListRow
-          icon="log-out"
-          title={t('account.actions.signOut')}
-          hasChevron={false}
-          isDisabled={isSigningOut}
-          onPress={signOut}
-        />
+        <SignOutRow />
         <ListRow
           icon="trash"
           tone="danger"

@@ -6,7 +6,7 @@ import Card from '../../../common/components/Card';
 import IconButton from '../../../common/components/IconButton';
 import Text from '../../../common/components/Text';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
-import { useDraft } from '../../../common/hooks/useDraft';
+import { useFlag } from '../../../common/hooks/useFlag';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
 import { spacing } from '../../../theme';
 import { usePushPermission, useRequestPushPermission } from '../hooks/usePushPermission';
@@ -18,9 +18,9 @@ const PushPrompt = () => {
   const isOnline = useIsOnline();
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();
-  const { draft, saveDraft } = useDraft('pushPrompt');
+  const [isDismissed, dismissPrompt] = useFlag('pushPromptDismissed');
 
-  if (permission !== 'undetermined' || !notifyPush || !isOnline || draft?.isDismissed) return null;
+  if (permission !== 'undetermined' || !notifyPush || !isOnline || isDismissed) return null;
 
   return (
     <Card style={styles.card}>
@@ -44,7 +44,7 @@ const PushPrompt = () => {
         icon="close"
         color="textMuted"
         label={t('notifications.prompt.dismiss')}
-        onPress={() => saveDraft({ isDismissed: true })}
+        onPress={dismissPrompt}
       />
     </Card>
   );

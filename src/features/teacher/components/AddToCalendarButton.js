@@ -9,11 +9,19 @@ import { useAddToCalendar } from '../hooks/useAddToCalendar';
 const AddToCalendarButton = ({ job, size }) => {
   const { t } = useTranslation();
   const settingsAction = useSettingsAction();
-  const { mutate: addToCalendar, data: result, isPending } = useAddToCalendar();
+  const { addToCalendar, result, isAdding } = useAddToCalendar(job);
   const resultMessage = result && t(`bookings.calendar.${result}`);
   useAnnouncement(resultMessage);
 
-  if (result === 'added') return <Notice tone="success" message={resultMessage} />;
+  if (result === 'added') {
+    const action = {
+      variant: 'text',
+      label: t('bookings.calendar.addAgain'),
+      isLoading: isAdding,
+      onPress: addToCalendar,
+    };
+    return <Notice tone="success" message={resultMessage} action={action} />;
+  }
 
   return (
     <>
@@ -29,8 +37,8 @@ const AddToCalendarButton = ({ job, size }) => {
         size={size}
         icon="calendar"
         label={t('bookings.calendar.add')}
-        onPress={() => addToCalendar(job)}
-        isLoading={isPending}
+        onPress={addToCalendar}
+        isLoading={isAdding}
       />
     </>
   );

@@ -6,6 +6,7 @@ import {
   createBookedJob,
   createTeacherJob,
 } from '../../../../test/factories/jobs';
+import { closeApp } from '../../../../test/renderApp';
 import { renderTeacherJob, serveJob } from '../../../../test/renderTeacherJob';
 
 const APPLICATION_URL = `/applications/${createApplication().id}`;
@@ -159,6 +160,16 @@ describe('an existing booking', () => {
       { startsAt: '2027-02-03T18:30:00.000Z', endsAt: '2027-02-04T02:30:00.000Z' },
       { startsAt: '2027-02-04T18:30:00.000Z', endsAt: '2027-02-05T02:30:00.000Z' },
     ]);
+  });
+
+  it('is still shown as added to the calendar after a restart', async () => {
+    await renderTeacherJob(createBookedJob());
+    await pressButton('Add to calendar');
+    await closeApp();
+
+    await renderTeacherJob(createBookedJob());
+
+    expect(screen.getByText('Added to your calendar')).toBeOnTheScreen();
   });
 
   it('offers Settings when calendar access is blocked', async () => {

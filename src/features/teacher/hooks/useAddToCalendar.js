@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { useFlag } from '../../../common/hooks/useFlag';
 import { useServices } from '../../../common/hooks/useServices';
 import { formatPhone } from '../../../common/utils/formatters';
 import { showToast } from '../../../common/utils/toast';
@@ -24,13 +25,26 @@ const createEvents = (job) => {
   }));
 };
 
-/** Adds one event for each unfinished shift of a job. `data` is added, denied or blocked. */
-export const useAddToCalendar = () => {
+/**
+ * `addToCalendar` adds an event for each unfinished shift of `job`. `result` is added, denied or
+ * blocked. It stays added across visits, since write-only access cannot look for existing events.
+ */
+export const useAddToCalendar = (job) => {
   const { calendar } = useServices();
+  const [wasAdded, setWasAdded] = useFlag(`addedToCalendar:${job.id}`);
 
-  return useMutation({
-    mutationFn: (job) => calendar.addEvents(createEvents(job)),
+  const { mutate, data, isPending } = useMutation({
+    mutationFn: () => calendar.addEvents(createEvents(job)),
+    onSuccess: (status) => {
+      if (status === 'added') setWasAdded();
+    },
     meta: { showsErrorInline: true },
     onError: () => showToast({ tone: 'danger', message: i18n.t('bookings.calendar.failed') }),
   });
+
+  return {
+    addToCalendar: mutate,
+    result: data ?? (wasAdded ? 'added' : null),
+    isAdding: isPending,
+  };
 };
