@@ -13,7 +13,8 @@ const ICONS_BY_KIND = {
   confirmed: { icon: 'checkmark-circle', tone: 'success' },
   answered: { icon: 'chatbubble-ellipses', tone: 'accent' },
   cancelled: { icon: 'close-circle', tone: 'danger' },
-  verification: { icon: 'shield-checkmark', tone: 'success' },
+  // This kind covers rejections and suspensions as well as approvals.
+  verification: { icon: 'shield-half', tone: 'accent' },
   filled: { icon: 'people', tone: 'neutral' },
   reopened: { icon: 'refresh', tone: 'accent' },
   reminder: { icon: 'alarm', tone: 'warning' },
