@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Text from '../common/components/Text';
+import { formatBadgeCount } from '../common/utils/formatters';
 import i18n from '../i18n';
 import { spacing, typography, useTheme } from '../theme';
 
 const TAB_BAR_HEIGHT = 62;
-const MAX_BADGE_COUNT = 99;
 // Four labels at a larger scale do not fit a screen that is 320 points wide.
 const MAX_LABEL_SCALE = 1.2;
 
@@ -49,7 +49,7 @@ export const createTabOptions = ({ title, icon, badgeCount = 0 }) => ({
     <Ionicons aria-hidden name={focused ? icon : `${icon}-outline`} size={24} color={color} />
   ),
   ...(badgeCount > 0 && {
-    tabBarBadge: badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount,
+    tabBarBadge: formatBadgeCount(badgeCount),
     tabBarAccessibilityLabel: i18n.t('common.labelWithUnreadCount', {
       label: title,
       count: badgeCount,

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentTime } from '../hooks/useCurrentTime';
-import { clampDate, getZonedDate } from '../utils/dates';
+import { useToday } from '../hooks/useToday';
+import { clampDate } from '../utils/dates';
 import { formatDate } from '../utils/formatters';
 import PickerField from './PickerField';
 
 /** `value`, `minimumDate` and `maximumDate` are `YYYY-MM-DD`. Other props are `PickerField`'s. */
 const DateField = ({ minimumDate, maximumDate, ...fieldProps }) => {
   const { t } = useTranslation();
-  const today = getZonedDate(useCurrentTime());
+  const today = useToday();
 
   return (
     <PickerField

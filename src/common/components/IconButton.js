@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { opacity, radius, sizes, spacing, useTheme } from '../../theme';
+import { formatBadgeCount } from '../utils/formatters';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 /** `label` is the accessible name, and `badgeCount` is a number of unread items. */
 const IconButton = ({
@@ -39,7 +38,7 @@ const IconButton = ({
           style={[styles.badge, { backgroundColor: colors.danger, borderColor: colors.background }]}
         >
           <Text variant="badge" color="onAccent" align="center" maxFontSizeMultiplier={1.3}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {formatBadgeCount(badgeCount)}
           </Text>
         </View>
       )}

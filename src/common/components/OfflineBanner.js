@@ -5,9 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getLastSavedAt } from '../../api/offlineCache';
 import { MAX_BAR_FONT_SCALE, radius, sizes, spacing, useTheme } from '../../theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useServices } from '../hooks/useServices';
 import { useSessionToken } from '../hooks/useSessionToken';
+import { useToday } from '../hooks/useToday';
 import { getZonedDate, getZonedTime } from '../utils/dates';
 import { formatDate, formatTime } from '../utils/formatters';
 import Icon from './Icon';
@@ -16,7 +16,7 @@ import Touchable from './Touchable';
 
 const useOfflineMessage = () => {
   const { t } = useTranslation();
-  const today = getZonedDate(useCurrentTime());
+  const today = useToday();
   const isSignedIn = useSessionToken() !== null;
   const savedAt = getLastSavedAt(useQueryClient());
   if (!isSignedIn || !savedAt) return t('app.offline.banner');

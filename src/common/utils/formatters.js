@@ -10,6 +10,7 @@ import { getDayDifference } from './dates';
 // No time zone changes its offset on this date, so every time of day exists on it.
 const REFERENCE_DATE = '2024-01-10';
 export const MAX_LISTED_DATE_COUNT = 4;
+const MAX_BADGE_COUNT = 99;
 const RELATIVE_DATE_KEYS = new Map([
   [-1, 'common.dates.yesterday'],
   [0, 'common.dates.today'],
@@ -112,8 +113,12 @@ export const formatRelativeTime = (instant, currentTime) => {
 };
 
 /** "1 hour" or "14.5 hours" */
-export const formatHours = (hours) =>
-  i18n.t('common.units.hours', { count: Number(hours.toFixed(2)) });
+export const formatHours = (totalMinutes) =>
+  i18n.t('common.units.hours', { count: Number((totalMinutes / minutesInHour).toFixed(2)) });
+
+/** "7" or "99+" */
+export const formatBadgeCount = (count) =>
+  count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 
 /** "1.2 km" */
 export const formatDistance = (distanceKm) =>

@@ -107,12 +107,12 @@ describe('formatDuration', () => {
 
 describe('formatHours', () => {
   it.each([
-    [1, '1 hour'],
-    [14.5, '14.5 hours'],
-    [7.3333, '7.33 hours'],
-    [1200, '1,200 hours'],
-  ])('formats %d as "%s"', (hours, expected) => {
-    expect(formatHours(hours)).toBe(expected);
+    [60, '1 hour'],
+    [870, '14.5 hours'],
+    [440, '7.33 hours'],
+    [72_000, '1,200 hours'],
+  ])('formats %d minutes as "%s"', (totalMinutes, expected) => {
+    expect(formatHours(totalMinutes)).toBe(expected);
   });
 });
 

@@ -1,7 +1,7 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
-import { addDaysToDate, getWeekday } from '../../common/utils/dates';
+import { addDaysToDate, clampDate, getWeekday } from '../../common/utils/dates';
 
 // The longest range that GET /hours accepts.
 const MAX_RANGE_DAYS = 366;
@@ -26,9 +26,7 @@ export const getPresetRanges = (today) => {
 export const getLatestEndDate = (startDate) => createRange(startDate, MAX_RANGE_DAYS).endDate;
 
 /** Moves `endDate` no further than is needed to make the range valid. */
-export const clampRange = ({ startDate, endDate }) => {
-  if (endDate < startDate) return { startDate, endDate: startDate };
-  const latestEndDate = getLatestEndDate(startDate);
-
-  return { startDate, endDate: endDate > latestEndDate ? latestEndDate : endDate };
-};
+export const clampRange = ({ startDate, endDate }) => ({
+  startDate,
+  endDate: clampDate(endDate, startDate, getLatestEndDate(startDate)),
+});

@@ -1,6 +1,9 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
 import {
   formatDate,
   formatDateList,
+  formatHours,
   formatMoney,
   formatRelativeDate,
   formatTimeRange,
@@ -41,3 +44,13 @@ export const formatWorkDates = (workDates, today) => {
     ? date
     : i18n.t('jobs.dayWithDetail', { day: relativeDate, detail: date });
 };
+
+/** The total length of `shifts`, as "16 hours". */
+export const formatShiftHours = (shifts) =>
+  formatHours(
+    shifts.reduce(
+      (totalMinutes, { startsAt, endsAt }) =>
+        totalMinutes + differenceInMinutes(endsAt, startsAt, { roundingMethod: 'round' }),
+      0,
+    ),
+  );

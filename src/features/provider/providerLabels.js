@@ -1,9 +1,6 @@
-import { minutesInHour } from 'date-fns/constants';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-
-import { formatDateList, formatDateWithYear, formatHours } from '../../common/utils/formatters';
+import { formatDateList, formatDateWithYear } from '../../common/utils/formatters';
 import i18n from '../../i18n';
-import { formatRate, formatRequirements, joinDetails } from '../jobs/jobLabels';
+import { formatRate, formatRequirements, formatShiftHours, joinDetails } from '../jobs/jobLabels';
 
 const JOB_STATUS_TONES = {
   open: 'accent',
@@ -55,10 +52,6 @@ export const formatPoliceVet = ({ policeVetDate }) =>
 /** "Thu 4 and Fri 5 Feb · 16 hours" */
 export const formatShifts = (shifts) => {
   const workDates = [...new Set(shifts.map(({ workDate }) => workDate))];
-  const totalMinutes = shifts.reduce(
-    (sum, { startsAt, endsAt }) => sum + differenceInMinutes(endsAt, startsAt),
-    0,
-  );
 
-  return joinDetails(formatDateList(workDates), formatHours(totalMinutes / minutesInHour));
+  return joinDetails(formatDateList(workDates), formatShiftHours(shifts));
 };

@@ -1,6 +1,4 @@
 import { compareAsc } from 'date-fns/compareAsc';
-import { minutesInHour } from 'date-fns/constants';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isAfter } from 'date-fns/isAfter';
 
 import { getZonedTime } from '../../common/utils/dates';
@@ -19,13 +17,6 @@ export const getSchedule = (job, shifts) => {
     dailyEnd: isSingleShift ? getZonedTime(shifts[0].endsAt, job.timeZone) : job.dailyEnd,
   };
 };
-
-export const sumHours = (shifts) =>
-  shifts.reduce(
-    (totalMinutes, { startsAt, endsAt }) =>
-      totalMinutes + differenceInMinutes(endsAt, startsAt, { roundingMethod: 'round' }),
-    0,
-  ) / minutesInHour;
 
 /** The teacher's booked shifts that end after `currentTime`. */
 export const getUnfinishedShifts = (job, currentTime) =>

@@ -3,6 +3,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { getDayDifference, getWeekday, getZonedTime } from '../../common/utils/dates';
 import { formatDate } from '../../common/utils/formatters';
 import i18n from '../../i18n';
+import { formatLocality } from '../account/profileLabels';
 
 const getDayPeriod = (time) => {
   if (time < '12:00') return 'morning';
@@ -38,5 +39,5 @@ export const formatBookingSection = (date, today) => {
 export const formatFullAddress = ({ organisation, teacherView }) => {
   const parts = teacherView.contact.address.split(/\s*,\s*/);
 
-  return [...new Set([...parts, organisation.localityName, organisation.region])].join(', ');
+  return formatLocality(...parts, organisation.localityName, organisation.region);
 };

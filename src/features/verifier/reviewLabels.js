@@ -1,19 +1,18 @@
 import { getZonedDate } from '../../common/utils/dates';
 import { formatDateWithYear, formatPhone } from '../../common/utils/formatters';
 import i18n from '../../i18n';
+import { formatLocality, formatOrganisationType } from '../account/profileLabels';
 import { formatSector } from '../jobs/jobLabels';
 
 /** "Qualified teacher" */
 export const formatQualification = (isQualified) =>
   i18n.t(isQualified ? 'verifier.qualified' : 'verifier.unqualified');
 
-const formatOrganisationType = (type) => i18n.t(`verifier.organisationTypes.${type}`);
-
 const VALUE_FORMATTERS = {
   phone: formatPhone,
   qualified: formatQualification,
   sectors: (sectors) => sectors.map(formatSector).join(', '),
-  area: ({ localityName, region }) => `${localityName}, ${region}`,
+  area: ({ localityName, region }) => formatLocality(localityName, region),
   organisationType: formatOrganisationType,
   organisationStatus: (status) => i18n.t(`common.userStatuses.${status}`),
   vettingConsentAt: (instant) => formatDateWithYear(getZonedDate(instant)),

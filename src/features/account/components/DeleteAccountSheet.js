@@ -1,29 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import ConfirmSheet from '../../../common/components/ConfirmSheet';
+import MutationSheet from '../../../common/components/MutationSheet';
 import Notice from '../../../common/components/Notice';
-import OfflineNotice from '../../../common/components/OfflineNotice';
 import { useCurrentUserQuery } from '../../../common/hooks/useCurrentUser';
-import { useIsOnline } from '../../../common/hooks/useIsOnline';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
 /** Open while mounted. Mounting refetches the user, because `isLastVerifiedAdmin` can be stale. */
 const DeleteAccountSheet = ({ user, onClose }) => {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { isFetchedAfterMount } = useCurrentUserQuery();
   const deleteAccount = useDeleteAccount();
 
   return (
-    <ConfirmSheet
-      isOpen
+    <MutationSheet
+      mutation={deleteAccount}
       title={t('account.deletion.title')}
       message={t('account.deletion.message')}
       confirmLabel={t('account.deletion.confirm')}
       cancelLabel={t('account.deletion.cancel')}
-      error={deleteAccount.error}
-      isLoading={deleteAccount.isPending}
-      isDisabled={!isOnline || !isFetchedAfterMount}
+      isDisabled={!isFetchedAfterMount}
       onConfirm={deleteAccount.mutate}
       onClose={onClose}
     >
@@ -37,8 +32,7 @@ const DeleteAccountSheet = ({ user, onClose }) => {
           message={t('account.deletion.lastAdminMessage')}
         />
       )}
-      <OfflineNotice />
-    </ConfirmSheet>
+    </MutationSheet>
   );
 };
 

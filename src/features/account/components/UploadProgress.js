@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Card from '../../../common/components/Card';
 import IconButton from '../../../common/components/IconButton';
 import ListRow from '../../../common/components/ListRow';
-import { radius, useTheme } from '../../../theme';
+import ProgressBar from '../../../common/components/ProgressBar';
 
 const UploadProgress = ({ fileName, progress, onCancel }) => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const percent = Math.round(progress * 100);
 
   return (
@@ -27,24 +26,21 @@ const UploadProgress = ({ fileName, progress, onCancel }) => {
         }
         style={styles.row}
       />
-      <View
+      <ProgressBar
+        percent={percent}
         accessible
         role="progressbar"
         aria-label={t('account.upload.progressLabel', { name: fileName })}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        style={[styles.bar, { backgroundColor: colors.divider }]}
-      >
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
-      </View>
+      />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 0 },
-  bar: { height: 6, borderRadius: radius.full },
 });
 
 export default UploadProgress;

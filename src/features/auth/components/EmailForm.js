@@ -2,10 +2,9 @@ import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../common/components/Button';
+import EmailField from '../../../common/components/EmailField';
 import OfflineNotice from '../../../common/components/OfflineNotice';
-import TextField from '../../../common/components/TextField';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
-import { getTextFieldProps } from '../../../common/utils/forms';
 import { emailSchema } from '../authSchemas';
 import { isRateLimited, useRequestCode } from '../hooks/useAuthMutations';
 import AuthErrorNotice from './AuthErrorNotice';
@@ -35,17 +34,11 @@ const EmailForm = ({ onContinue }) => {
 
   return (
     <>
-      <TextField
-        {...getTextFieldProps(formik, 'email')}
+      <EmailField
+        formik={formik}
         label={t('auth.welcome.emailLabel')}
-        icon="mail-outline"
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
         onChangeText={changeEmail}
-        onSubmitEditing={formik.submitForm}
       />
       <AuthErrorNotice mutation={requestCode} />
       <OfflineNotice message={t('auth.offline')} />

@@ -26,7 +26,7 @@ const BookedShiftRow = ({ shift, isToday }) => {
         {formatTimeRange(shift.startTime, shift.endTime)}
       </Text>
       <Text variant="labelStrong" color="accent">
-        {joinDetails(formatHours(shift.minutes / 60), formatRate(shift.hourlyRateCents))}
+        {joinDetails(formatHours(shift.minutes), formatRate(shift.hourlyRateCents))}
       </Text>
     </ListRow>
   );

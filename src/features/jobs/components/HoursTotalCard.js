@@ -13,7 +13,7 @@ const HoursTotalCard = ({ totals, dateRange }) => {
     <Card accessible style={styles.card}>
       <IconCircle icon="time" size={52} />
       <View style={styles.text}>
-        <Text variant="title">{formatHours(totals.totalMinutes / 60)}</Text>
+        <Text variant="title">{formatHours(totals.totalMinutes)}</Text>
         <Text variant="secondary" color="textMuted">
           {t('hours.summary', {
             count: totals.shiftCount,

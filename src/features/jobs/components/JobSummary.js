@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import DateTile from '../../../common/components/DateTile';
 import Text from '../../../common/components/Text';
 import { addNoBreakSpaces } from '../../../common/utils/addNoBreakSpaces';
+import { useToday } from '../../../common/hooks/useToday';
 import { spacing } from '../../../theme';
-import { useToday } from '../hooks/useToday';
 
 /** The head of a job card. Falsy `lines` are omitted. */
 const JobSummary = ({ job, date = job.startDate, title, lines, trailing }) => {

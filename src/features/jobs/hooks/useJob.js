@@ -32,3 +32,11 @@ export const useJob = (jobId) => {
     initialDataUpdatedAt: () => findNewestListedJob(queryClient, jobId)?.updatedAt,
   });
 };
+
+/** Returns an `onRefresh` handler that refetches the job and every query nested under it. */
+export const useRefreshJob = (jobId) => {
+  const queryClient = useQueryClient();
+
+  return () =>
+    queryClient.invalidateQueries({ queryKey: jobKeys.detail(jobId) }, { throwOnError: true });
+};

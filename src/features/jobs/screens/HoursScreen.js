@@ -10,12 +10,12 @@ import PagedList from '../../../common/components/PagedList';
 import Screen from '../../../common/components/Screen';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
+import { useToday } from '../../../common/hooks/useToday';
 import { formatDateRange } from '../../../common/utils/formatters';
 import BookedShiftRow from '../components/BookedShiftRow';
 import HoursRangeFields from '../components/HoursRangeFields';
 import HoursTotalCard from '../components/HoursTotalCard';
 import { useBookedShifts, useHoursTotals, useShareHours } from '../hooks/useHours';
-import { useToday } from '../hooks/useToday';
 import { getPresetRanges } from '../hoursRanges';
 
 const HoursScreen = () => {

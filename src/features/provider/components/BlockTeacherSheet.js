@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import MutationSheet from '../../../common/components/MutationSheet';
 import { showToast } from '../../../common/utils/toast';
 import { useSetPreference } from '../hooks/useTeacherPreferences';
-import MutationSheet from './MutationSheet';
 
 const BlockTeacherSheet = ({ teacher, onClose }) => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import MutationSheet from '../../../common/components/MutationSheet';
 import { managementApi } from '../api/managementApi';
 import { useSheetMutation } from '../hooks/useManagementMutations';
-import MutationSheet from './MutationSheet';
 
 const CancelJobSheet = ({ job, booking, onClose }) => {
   const { t } = useTranslation();

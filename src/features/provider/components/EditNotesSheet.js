@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../common/components/Button';
+import MutationSheet from '../../../common/components/MutationSheet';
 import { useDraft } from '../../../common/hooks/useDraft';
 import { managementApi } from '../api/managementApi';
 import { useSheetMutation } from '../hooks/useManagementMutations';
-import MutationSheet from './MutationSheet';
 import NotesField from './NotesField';
 
 const EditNotesSheet = ({ job, onClose }) => {

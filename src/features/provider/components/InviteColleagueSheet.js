@@ -1,29 +1,29 @@
 import { useFormik } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../common/components/Button';
+import EmailField from '../../../common/components/EmailField';
 import Notice from '../../../common/components/Notice';
 import OfflineNotice from '../../../common/components/OfflineNotice';
 import Sheet from '../../../common/components/Sheet';
 import Text from '../../../common/components/Text';
-import TextField from '../../../common/components/TextField';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
 import { createEmailSchema } from '../../../common/utils/createEmailSchema';
 import { getErrorMessage } from '../../../common/utils/errors';
-import { getTextFieldProps } from '../../../common/utils/forms';
 import { showToast } from '../../../common/utils/toast';
 import i18n from '../../../i18n';
 import { useInviteColleague } from '../hooks/useTeam';
 
 const invitationSchema = createEmailSchema(i18n.t('team.invite.emailRequired'));
 
-const InviteColleagueForm = ({ onSent }) => {
+const InviteColleagueForm = ({ initialEmail, onChangeEmail, onSent }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const inviteColleague = useInviteColleague();
 
   const formik = useFormik({
-    initialValues: { email: '' },
+    initialValues: { email: initialEmail },
     validationSchema: invitationSchema,
     onSubmit: (values) => {
       // The return key submits even while the button is disabled.
@@ -37,20 +37,20 @@ const InviteColleagueForm = ({ onSent }) => {
     },
   });
 
+  const changeEmail = (email) => {
+    formik.setFieldValue('email', email);
+    onChangeEmail(email);
+  };
+
   return (
     <>
       <Text color="textMuted">{t('team.invite.message')}</Text>
-      <TextField
-        {...getTextFieldProps(formik, 'email')}
+      <EmailField
+        formik={formik}
         isInSheet
         label={t('team.invite.emailLabel')}
-        icon="mail-outline"
-        inputMode="email"
         autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={formik.submitForm}
+        onChangeText={changeEmail}
       />
       <OfflineNotice />
       {inviteColleague.isError && (
@@ -68,10 +68,21 @@ const InviteColleagueForm = ({ onSent }) => {
 
 const InviteColleagueSheet = ({ isOpen, onClose }) => {
   const { t } = useTranslation();
+  // Held here, so that the address is kept when the sheet is dismissed.
+  const [unsentEmail, setUnsentEmail] = useState('');
+
+  const clearAndClose = () => {
+    setUnsentEmail('');
+    onClose();
+  };
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('team.invite.title')}>
-      <InviteColleagueForm onSent={onClose} />
+      <InviteColleagueForm
+        initialEmail={unsentEmail}
+        onChangeEmail={setUnsentEmail}
+        onSent={clearAndClose}
+      />
     </Sheet>
   );
 };

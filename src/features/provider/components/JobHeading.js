@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import Badge from '../../../common/components/Badge';
 import { useIsLargeText } from '../../../common/hooks/useIsLargeText';
+import { useToday } from '../../../common/hooks/useToday';
 import { formatDate, formatRelativeDate } from '../../../common/utils/formatters';
 import { spacing } from '../../../theme';
 import JobSummary from '../../jobs/components/JobSummary';
-import { useToday } from '../../jobs/hooks/useToday';
 import { formatSchedule, joinDetails } from '../../jobs/jobLabels';
 import { getJobStatus, getJobStatusBadge } from '../providerLabels';
 

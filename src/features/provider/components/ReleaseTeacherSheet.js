@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ChipGroup from '../../../common/components/ChipGroup';
+import MutationSheet from '../../../common/components/MutationSheet';
 import TextField from '../../../common/components/TextField';
+import { useDraft } from '../../../common/hooks/useDraft';
 import { managementApi } from '../api/managementApi';
 import { useSheetMutation } from '../hooks/useManagementMutations';
-import MutationSheet from './MutationSheet';
 
 const MAX_REASON_LENGTH = 500;
 const CAUSES = ['noShow', 'leftEarly'];
@@ -15,11 +16,15 @@ const ReleaseTeacherSheet = ({ booking, onClose }) => {
   // `booking` can change while the sheet is open, and the release must not move to another teacher.
   const [{ id: applicationId, teacher }] = useState(booking);
   const [cause, setCause] = useState('noShow');
-  const [reason, setReason] = useState('');
+  const { draft, saveDraft, clearDraft } = useDraft(`release:${applicationId}`);
+  const reason = draft?.reason ?? '';
   const name = teacher.displayName;
   const releaseMutation = useSheetMutation(managementApi.releaseTeacher, {
     successMessage: t('manageJob.release.done', { name }),
-    onClose,
+    onClose: () => {
+      onClose();
+      clearDraft();
+    },
   });
 
   return (
@@ -45,7 +50,7 @@ const ReleaseTeacherSheet = ({ booking, onClose }) => {
         value={reason}
         maxLength={MAX_REASON_LENGTH}
         enterKeyHint="done"
-        onChangeText={setReason}
+        onChangeText={(text) => saveDraft({ reason: text })}
       />
     </MutationSheet>
   );

@@ -1,4 +1,3 @@
-import { minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../common/components/Button';
@@ -28,7 +27,7 @@ const ReviewRows = ({ request, workDates, totalMinutes, onEditSchedule, onEditRo
         title={formatDateList(workDates)}
         subtitle={joinDetails(
           formatTimeRange(request.dailyStart, request.dailyEnd),
-          totalMinutes && formatHours(totalMinutes / minutesInHour),
+          totalMinutes && formatHours(totalMinutes),
         )}
         trailing={renderEditButton(t('postJob.review.editSchedule'), onEditSchedule)}
       />

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import ProgressBar from '../../../common/components/ProgressBar';
 import Text from '../../../common/components/Text';
 import { formatDistance } from '../../../common/utils/formatters';
-import { radius, spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 
 const ScoreBreakdown = ({ entry: { score, scoreParts, distanceKm } }) => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   const formatPart = ({ kind, points }) =>
     t(`manageJob.score.parts.${kind}`, {
@@ -30,17 +30,7 @@ const ScoreBreakdown = ({ entry: { score, scoreParts, distanceKm } }) => {
               {t('manageJob.score.points', { points: part.points, maxPoints: part.maxPoints })}
             </Text>
           </View>
-          <View style={[styles.bar, { backgroundColor: colors.divider }]}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  width: `${(100 * part.points) / part.maxPoints}%`,
-                  backgroundColor: colors.success,
-                },
-              ]}
-            />
-          </View>
+          <ProgressBar percent={(100 * part.points) / part.maxPoints} color="success" />
         </View>
       ))}
     </>
@@ -51,7 +41,6 @@ const styles = StyleSheet.create({
   part: { gap: spacing.xs },
   labels: { flexDirection: 'row', gap: spacing.md },
   name: { flex: 1 },
-  bar: { height: 6, borderRadius: radius.full },
 });
 
 export default ScoreBreakdown;

@@ -1,25 +1,20 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { jobKeys } from '../../../api/queryKeys';
 import NavigationHeader from '../../../common/components/NavigationHeader';
 import QueryState from '../../../common/components/QueryState';
 import Screen from '../../../common/components/Screen';
 import JobUnavailable from '../../jobs/components/JobUnavailable';
-import { useJob } from '../../jobs/hooks/useJob';
+import { useJob, useRefreshJob } from '../../jobs/hooks/useJob';
 import { useWatchedJobs } from '../../notifications/hooks/useWatchedJobs';
 import ManagedJob from '../components/ManagedJob';
 
 const ManageJobScreen = ({ route }) => {
   const { t } = useTranslation();
   const { jobId } = route.params;
-  const queryClient = useQueryClient();
+  const refreshJob = useRefreshJob(jobId);
   const query = useJob(jobId);
   const isUnavailable = query.error?.statusCode === 404;
   useWatchedJobs([jobId]);
-
-  const refreshJob = () =>
-    queryClient.invalidateQueries({ queryKey: jobKeys.detail(jobId) }, { throwOnError: true });
 
   if (query.data && !isUnavailable) {
     return <ManagedJob job={query.data} onRefresh={refreshJob} />;

@@ -67,6 +67,17 @@ describe('ManageJobScreen for a filled job', () => {
     expect(getRequests('post', releaseUrl)).toMatchObject([{ body: { noShow } }]);
   });
 
+  it('keeps the reason for a release when its sheet is dismissed', async () => {
+    await renderManageJob({ job: filledJob });
+    await selectMenuAction(/Release reliever/);
+    await userEvent.paste(screen.getByLabelText('Reason (optional)'), 'No answer by 8.');
+    await pressButton('Close');
+
+    await selectMenuAction(/Release reliever/);
+
+    expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('No answer by 8.');
+  });
+
   it('names who loses the booking before cancelling', async () => {
     await renderManageJob({ job: filledJob });
 

@@ -103,6 +103,17 @@ describe('inviting', () => {
     expect(screen.getByLabelText('Colleague’s email')).toHaveDisplayValue('jo@example.com');
   });
 
+  it('keeps the email when the sheet is dismissed', async () => {
+    await renderTeam();
+    await pressButton('Invite a colleague');
+    await userEvent.paste(screen.getByLabelText('Colleague’s email'), 'ana@exa');
+    await pressButton('Close');
+
+    await pressButton('Invite a colleague');
+
+    expect(screen.getByLabelText('Colleague’s email')).toHaveDisplayValue('ana@exa');
+  });
+
   it('is disabled offline', async () => {
     const { setIsOnline } = await renderTeam();
 

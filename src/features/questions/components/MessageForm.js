@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +26,11 @@ const MessageForm = ({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { draft, saveDraft, clearDraft } = useDraft(draftName);
+  const mutationKey = ['sendMessage', draftName];
+  // Includes a request from before the sheet was closed and reopened.
+  const isSending = useIsMutating({ mutationKey }) > 0;
   const sendMessage = useQuestionMutation(jobId, {
+    mutationKey,
     // Clears the draft here because the sheet can be closed before the response arrives.
     mutationFn: (text) => sendText(text).then(clearDraft),
     meta: { showsErrorInline: true },
@@ -55,7 +60,7 @@ const MessageForm = ({
       <OfflineNotice message={t('questions.offlineDraft')} />
       <Button
         label={submitLabel}
-        isLoading={sendMessage.isPending}
+        isLoading={isSending}
         isDisabled={!isOnline}
         onPress={formik.submitForm}
       />

@@ -1,14 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { jobKeys } from '../../../api/queryKeys';
 import ListRow from '../../../common/components/ListRow';
 import OfflineNotice from '../../../common/components/OfflineNotice';
 import PagedList from '../../../common/components/PagedList';
 import RowGroup from '../../../common/components/RowGroup';
 import SkeletonList from '../../../common/components/SkeletonList';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
+import { useRefreshJob } from '../../jobs/hooks/useJob';
 import { useQuestions } from '../hooks/useQuestions';
 import AnswerSheet from './AnswerSheet';
 import AskSheet from './AskSheet';
@@ -21,7 +20,7 @@ import QuestionsHeading from './QuestionsHeading';
 const QuestionList = ({ job, header }) => {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
-  const queryClient = useQueryClient();
+  const refreshJob = useRefreshJob(job.id);
   const questionsQuery = useQuestions(job.id);
   const [isAsking, setIsAsking] = useState(false);
   const [questionToAnswer, setQuestionToAnswer] = useState(null);
@@ -43,15 +42,12 @@ const QuestionList = ({ job, header }) => {
     [isAdmin],
   );
 
-  const refetchJob = () =>
-    queryClient.invalidateQueries({ queryKey: jobKeys.detail(job.id) }, { throwOnError: true });
-
   return (
     <>
       <PagedList
         query={questionsQuery}
         renderItem={renderQuestion}
-        onRefresh={refetchJob}
+        onRefresh={refreshJob}
         skeleton={<SkeletonList count={1} />}
         header={
           <>

@@ -1,6 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { apiMock, createErrorReply, createPage, getRequests } from '../../../../test/apiMock';
+import {
+  apiMock,
+  createErrorReply,
+  createPage,
+  getRequests,
+  keepPending,
+} from '../../../../test/apiMock';
 import { createProviderAdmin, createTeacher } from '../../../../test/factories/users';
 import { renderScreen } from '../../../../test/renderScreen';
 import { advanceTime } from '../../../../test/renderWithProviders';
@@ -108,6 +114,18 @@ describe('QuestionList for a teacher', () => {
     await pressButton('Ask a question');
 
     expect(await screen.findByLabelText('Your question')).toHaveDisplayValue('Is there parking?');
+  });
+
+  it('cannot send a question twice by reopening the sheet', async () => {
+    await renderQuestions(teacher, []);
+    apiMock.onPost(QUESTIONS_URL).reply(keepPending);
+    await typeQuestion('Is there parking?');
+    await pressButton('Send question');
+    await pressButton('Close');
+
+    await pressButton('Ask a question');
+
+    expect(await findButton('Send question')).toBeDisabled();
   });
 
   it('starts empty after a question is sent', async () => {

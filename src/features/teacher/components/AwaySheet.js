@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Columns from '../../../common/components/Columns';
-import ConfirmSheet from '../../../common/components/ConfirmSheet';
 import DateField from '../../../common/components/DateField';
+import MutationSheet from '../../../common/components/MutationSheet';
 import Notice from '../../../common/components/Notice';
-import OfflineNotice from '../../../common/components/OfflineNotice';
-import { useIsOnline } from '../../../common/hooks/useIsOnline';
 import { addDaysToDate, getDatesInRange } from '../../../common/utils/dates';
 import { formatDateList } from '../../../common/utils/formatters';
 import { useSetOverrides } from '../hooks/useAvailability';
@@ -20,7 +18,6 @@ const getRangeErrorKey = (dayCount) => {
 
 const AwaySheet = ({ availability: { today, lastEditableDate, bookedDates }, onClose }) => {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const mutation = useSetOverrides({ meta: { showsErrorInline: true } });
   const [startDate, setStartDate] = useState(addDaysToDate(today, 1));
   const [endDate, setEndDate] = useState(startDate);
@@ -40,17 +37,15 @@ const AwaySheet = ({ availability: { today, lastEditableDate, bookedDates }, onC
     );
 
   return (
-    <ConfirmSheet
-      isOpen
+    <MutationSheet
+      mutation={mutation}
       onClose={onClose}
       title={t('availability.away.title')}
       message={t('availability.away.message')}
       confirmLabel={t('availability.away.confirm')}
       confirmVariant="primary"
       onConfirm={saveRange}
-      isLoading={mutation.isPending}
-      isDisabled={!isOnline || errorKey !== null}
-      error={mutation.error}
+      isDisabled={errorKey !== null}
     >
       <Columns>
         <DateField
@@ -75,8 +70,7 @@ const AwaySheet = ({ availability: { today, lastEditableDate, bookedDates }, onC
           message={t('availability.away.booked', { dates: formatDateList(bookedDatesInRange) })}
         />
       )}
-      <OfflineNotice />
-    </ConfirmSheet>
+    </MutationSheet>
   );
 };
 

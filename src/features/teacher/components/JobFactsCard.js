@@ -3,17 +3,23 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../common/components/Card';
 import Divider from '../../../common/components/Divider';
 import Text from '../../../common/components/Text';
+import { useToday } from '../../../common/hooks/useToday';
 import {
   formatDate,
   formatDateList,
   formatDistance,
-  formatHours,
   formatTimeRange,
   MAX_LISTED_DATE_COUNT,
 } from '../../../common/utils/formatters';
-import { useToday } from '../../jobs/hooks/useToday';
-import { formatRate, formatRequirements, formatWorkDates, joinDetails } from '../../jobs/jobLabels';
-import { getSchedule, sumHours } from '../shifts';
+import { formatLocality } from '../../account/profileLabels';
+import {
+  formatRate,
+  formatRequirements,
+  formatShiftHours,
+  formatWorkDates,
+  joinDetails,
+} from '../../jobs/jobLabels';
+import { getSchedule } from '../shifts';
 import FactRow from './FactRow';
 
 const NON_BREAKING_DATE_PATTERN = 'EEE\u00A0d\u00A0MMM';
@@ -50,14 +56,14 @@ const JobFactsCard = ({ job }) => {
       <FactRow icon="happy" title={job.ageGroup} subtitle={formatRequirements(job)} />
       <FactRow
         icon="location"
-        title={[...new Set([localityName, region])].join(', ')}
+        title={formatLocality(localityName, region)}
         subtitle={t('teacher.job.distance', { distance: formatDistance(distanceKm) })}
       />
       {!isConfirmed && shifts.length > 0 && (
         <FactRow
           icon="time"
           tone="success"
-          title={t('teacher.job.hoursWorked', { hours: formatHours(sumHours(shifts)) })}
+          title={t('teacher.job.hoursWorked', { hours: formatShiftHours(shifts) })}
           subtitle={formatDateList(getSchedule(job, shifts).workDates)}
         />
       )}

@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ChipGroup from '../../../common/components/ChipGroup';
-import ConfirmSheet from '../../../common/components/ConfirmSheet';
-import OfflineNotice from '../../../common/components/OfflineNotice';
+import MutationSheet from '../../../common/components/MutationSheet';
 import TextField from '../../../common/components/TextField';
-import { useIsOnline } from '../../../common/hooks/useIsOnline';
 
 const PRESET_KEYS = ['illness', 'family', 'transport', 'other'];
 // With the longest preset, this stays within the API's 500 characters for `reason`.
@@ -17,7 +15,6 @@ const MAX_MESSAGE_LENGTH = 400;
  */
 const ReasonSheet = ({ job, kind, mutation, isOpen, onClose }) => {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [preset, setPreset] = useState(null);
   const [message, setMessage] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -36,16 +33,14 @@ const ReasonSheet = ({ job, kind, mutation, isOpen, onClose }) => {
   };
 
   return (
-    <ConfirmSheet
+    <MutationSheet
+      mutation={mutation}
       isOpen={isOpen}
       onClose={onClose}
       title={t(`teacher.reasonSheet.${kind}.title`)}
       message={t(`teacher.reasonSheet.${kind}.message`, { organisation: job.organisation.name })}
       confirmLabel={t(`teacher.reasonSheet.${kind}.confirm`)}
       onConfirm={submitReason}
-      isLoading={mutation.isPending}
-      isDisabled={!isOnline}
-      error={mutation.error}
     >
       <ChipGroup
         label={t(
@@ -64,8 +59,7 @@ const ReasonSheet = ({ job, kind, mutation, isOpen, onClose }) => {
         value={message}
         onChangeText={setMessage}
       />
-      <OfflineNotice />
-    </ConfirmSheet>
+    </MutationSheet>
   );
 };
 

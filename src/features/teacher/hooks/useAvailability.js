@@ -2,8 +2,8 @@ import { useMutation, useMutationState, useQuery, useQueryClient } from '@tansta
 
 import { availabilityKeys } from '../../../api/queryKeys';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
+import { useToday } from '../../../common/hooks/useToday';
 import { useUpdateProfile } from '../../account/hooks/useUpdateProfile';
-import { useToday } from '../../jobs/hooks/useToday';
 import { teacherApi } from '../api/teacherApi';
 import { mergeOverrides } from '../availability';
 

@@ -1,11 +1,9 @@
-import { minutesInHour } from 'date-fns/constants';
-
 import { bookingKeys } from '../../../api/queryKeys';
 import { usePagedQuery } from '../../../api/usePagedQuery';
 import { teacherApi } from '../api/teacherApi';
 
 const selectJobs = ({ pages }) => pages.flatMap(({ items }) => items.map(({ job }) => job));
-const selectTotalHours = ({ pages }) => pages[0].totalMinutes / minutesInHour;
+const selectTotalMinutes = ({ pages }) => pages[0].totalMinutes;
 
 const useBookingPages = (period, select) =>
   usePagedQuery({
@@ -17,4 +15,4 @@ const useBookingPages = (period, select) =>
 export const useBookedJobs = (period) => useBookingPages(period, selectJobs);
 
 /** Undefined until the first page has loaded. */
-export const useTotalBookedHours = (period) => useBookingPages(period, selectTotalHours).data;
+export const useTotalBookedMinutes = (period) => useBookingPages(period, selectTotalMinutes).data;

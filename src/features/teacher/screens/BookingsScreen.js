@@ -11,20 +11,20 @@ import { formatHours } from '../../../common/utils/formatters';
 import { spacing } from '../../../theme';
 import PastBookings from '../components/PastBookings';
 import UpcomingBookings from '../components/UpcomingBookings';
-import { useTotalBookedHours } from '../hooks/useBookings';
+import { useTotalBookedMinutes } from '../hooks/useBookings';
 
 const PERIODS = ['upcoming', 'past'];
 
 const BookingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [period, setPeriod] = useState('upcoming');
-  const totalHours = useTotalBookedHours(period);
+  const totalMinutes = useTotalBookedMinutes(period);
 
   const header = (
     <TabHeader
       eyebrow={
-        totalHours
-          ? t(`bookings.${period}.total`, { hours: formatHours(totalHours) })
+        totalMinutes
+          ? t(`bookings.${period}.total`, { hours: formatHours(totalMinutes) })
           : t('bookings.eyebrow')
       }
       title={t('bookings.title')}

@@ -6,9 +6,9 @@ import Columns from '../../../common/components/Columns';
 import DateField from '../../../common/components/DateField';
 import TextField from '../../../common/components/TextField';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
+import { useToday } from '../../../common/hooks/useToday';
 import { formatDateWithYear } from '../../../common/utils/formatters';
 import { getFieldError, getTextFieldProps } from '../../../common/utils/forms';
-import { useToday } from '../../jobs/hooks/useToday';
 import { createPoliceVetSchema, MAX_REFERENCE_LENGTH } from '../verifierSchemas';
 import CheckResultChips from './CheckResultChips';
 

@@ -1,5 +1,5 @@
-import { useCurrentTime } from '../../../common/hooks/useCurrentTime';
-import { getZonedDate } from '../../../common/utils/dates';
+import { getZonedDate } from '../utils/dates';
+import { useCurrentTime } from './useCurrentTime';
 
 /** The current `YYYY-MM-DD` date in `timeZone`. */
 export const useToday = (timeZone) => getZonedDate(useCurrentTime(), timeZone);
