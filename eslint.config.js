@@ -54,10 +54,71 @@ const importZones = [
     target: getFeaturePath(feature),
     from: ROLE_FEATURES.filter((other) => other !== feature).map(getFeaturePath),
   })),
-  { target: [...APP_LAYERS.flat(), 'src/App.js'], from: 'src/device' },
+  {
+    target: [...APP_LAYERS.flat(), 'src/App.js', 'src/AppProviders.js', 'src/AppRoot.js'],
+    from: 'src/device',
+  },
   { target: ['src', 'index.js'], from: ['dev', 'e2e', 'server'] },
   { target: 'server/src', from: ['server/dev', 'server/test', 'server/benchmarks'] },
 ];
+
+const HERMES_MESSAGE = 'It works in a browser and in Jest, but is missing or unreliable on Hermes.';
+
+const HERMES_RESTRICTED_GLOBALS = [
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'Temporal',
+  'window',
+];
+
+const HERMES_RESTRICTED_STATICS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DateTimeFormat',
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+};
+
+const HERMES_RESTRICTED_METHODS = [
+  'difference',
+  'formatToParts',
+  'intersection',
+  'toLocaleDateString',
+  'toLocaleTimeString',
+  'toSorted',
+  'union',
+];
+
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...HERMES_RESTRICTED_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(HERMES_RESTRICTED_STATICS).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+    ),
+    ...HERMES_RESTRICTED_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+  ],
+};
 
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/android/', '**/ios/', '**/*.d.ts']),
@@ -73,6 +134,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
     },
   },
+  { files: ['index.js', 'src/**'], ignores: ['**/*.test.js'], rules: hermesRules },
   {
     files: ['server/**/*.js'],
     languageOptions: {

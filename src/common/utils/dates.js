@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -6,15 +5,16 @@ import { format } from 'date-fns/format';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
+import { getUtcOffset } from './utcOffset';
+
 // A `date` is `YYYY-MM-DD` and a `time` is `HH:mm`: wall-clock values that compare as strings.
 // An `instant` is a Date, epoch milliseconds or an ISO 8601 timestamp.
 
 const DEFAULT_TIME_ZONE = 'Pacific/Auckland';
 
-// Shifts the instant and reads it as UTC, so the device's time zone has no effect. Only the offset
-// comes from Intl, because Hermes formats hours differently on each platform.
+// Shifts the instant and reads it as UTC, so the device's time zone has no effect.
 const getZonedTimestamp = (instant, timeZone = DEFAULT_TIME_ZONE) =>
-  addMinutes(instant, tzOffset(timeZone, new Date(instant))).toISOString();
+  addMinutes(instant, getUtcOffset(new Date(instant), timeZone)).toISOString();
 
 export const getZonedDate = (instant, timeZone) =>
   getZonedTimestamp(instant, timeZone).slice(0, 10);
