@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { matchQuery } from '@tanstack/react-query';
-import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import { fileKeys, localityKeys, pushKeys, verificationKeys } from './queryKeys';
 
 const MAX_AGE_MS = 4 * millisecondsInWeek;
+
+// Android can write an AsyncStorage value over 2 MB, but cannot read it back. A character takes up
+// to three bytes.
+const MAX_CHARACTER_COUNT = 650_000;
 
 /** Queries under these keys are never written to the device. */
 export const MEMORY_ONLY_KEYS = [
@@ -21,6 +25,25 @@ const shouldPersistQuery = (query) =>
   query.state.data !== undefined &&
   Date.now() - query.state.dataUpdatedAt < MAX_AGE_MS &&
   !MEMORY_ONLY_KEYS.some((queryKey) => matchQuery({ queryKey }, query));
+
+/** Keeps the most recently fetched queries that fit within `MAX_CHARACTER_COUNT`. */
+const serialiseCache = ({ clientState, ...metadata }) => {
+  const newestFirst = [...clientState.queries].sort(
+    (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let characterCount = 0;
+
+  for (const query of newestFirst) {
+    const queryLength = JSON.stringify(query).length;
+    if (characterCount + queryLength > MAX_CHARACTER_COUNT) continue;
+
+    queries.push(query);
+    characterCount += queryLength;
+  }
+
+  return JSON.stringify({ ...metadata, clientState: { ...clientState, queries } });
+};
 
 /** Returns the time of the newest persisted response, or null when there is none. */
 export const getLastSavedAt = (queryClient) => {
@@ -40,7 +63,7 @@ export const createOfflineCache = (queryClient, version) => {
       const persister = createAsyncStoragePersister({
         storage: AsyncStorage,
         key: `queryCache:${userId}`,
-        retry: removeOldestQuery,
+        serialize: serialiseCache,
       });
 
       queryClient.clear();

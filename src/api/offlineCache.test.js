@@ -48,6 +48,28 @@ describe('createOfflineCache', () => {
     expect(await restoreQuery(jobKeys.list())).toBeUndefined();
   });
 
+  it('saves only the newest queries when they exceed the size limit together', async () => {
+    const { queryClient } = await openCache();
+    for (const jobId of ['oldest', 'older', 'newest']) {
+      queryClient.setQueryData(jobKeys.detail(jobId), 'x'.repeat(300_000));
+      await flushWrites();
+    }
+
+    const { queryClient: restoredClient } = await openCache();
+
+    const restoredKeys = restoredClient.getQueriesData({}).map(([queryKey]) => queryKey);
+    expect(restoredKeys).toEqual([jobKeys.detail('newest'), jobKeys.detail('older')]);
+  });
+
+  it('still saves other queries when one exceeds the size limit alone', async () => {
+    const { queryClient } = await saveQuery(meKeys.all);
+
+    queryClient.setQueryData(jobKeys.list(), 'x'.repeat(700_000));
+    await flushWrites();
+
+    expect(await restoreQuery(meKeys.all)).toBe('saved');
+  });
+
   it('keeps data whose last refetch failed', async () => {
     const { queryClient } = await saveQuery(jobKeys.list());
 
