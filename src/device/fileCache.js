@@ -3,6 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { runTransfer } from '../api/runTransfer';
+
 const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
 
 // Where the Expo modules of the same names write their copies of picked files.
@@ -18,7 +20,13 @@ export const fileCache = {
     directory.create({ intermediates: true });
 
     const file = new File(directory, sanitiseFileName(fileName));
-    await File.downloadFileAsync(url, file, { headers: { Authorization: `Bearer ${token}` } });
+    await runTransfer(({ signal, restartTimeout }) =>
+      File.downloadFileAsync(url, file, {
+        headers: { Authorization: `Bearer ${token}` },
+        signal,
+        onProgress: restartTimeout,
+      }),
+    );
     return file.uri;
   },
 
