@@ -8,4 +8,12 @@ if (process.env.NODE_ENV === 'production') {
 }
 
 // Sentry's session replay for browsers cannot run on a phone, but is bundled by default.
-module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+// A release inlines these values, but Metro's transform cache key does not include them.
+const publicVariables = Object.entries(process.env).filter(([name]) =>
+  name.startsWith('EXPO_PUBLIC_'),
+);
+config.cacheVersion = JSON.stringify(publicVariables.sort());
+
+module.exports = config;

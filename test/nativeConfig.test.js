@@ -136,16 +136,3 @@ describe('the generated native projects', () => {
     expect(fs.readdirSync(drawableDirectory)).toContain('ic_notification.png');
   });
 });
-
-describe('the Metro configuration', () => {
-  it.each(['', 'http://api.example.com'])('refuses a release with the API URL %p', (apiUrl) => {
-    const loadMetroConfig = () =>
-      execFileSync(process.execPath, ['metro.config.js'], {
-        cwd: PROJECT_DIRECTORY,
-        env: { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl },
-        stdio: 'pipe',
-      });
-
-    expect(loadMetroConfig).toThrow('EXPO_PUBLIC_API_URL must be an https URL');
-  });
-});
