@@ -125,6 +125,26 @@ describe('start-up', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Bring a hat');
   });
 
+  it('restores a draft after an app upgrade, with no new sign-in', async () => {
+    const { services } = await renderSignedInApp();
+    await closeApp();
+
+    await renderApp({ services: { ...services, appVersion: '2.0.0' } });
+
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Bring a hat');
+  });
+
+  it('restores a draft at sign-in after the token was lost', async () => {
+    const { services } = await renderSignedInApp();
+    await closeApp();
+    await services.tokenStore.deleteToken();
+    await renderApp({ services });
+
+    await signIn(createTeacher());
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Bring a hat');
+  });
+
   it('identifies the user to the crash reporter by id', async () => {
     const { services } = await renderSignedInApp();
 

@@ -6,6 +6,8 @@ import { draftCleared, draftSaved, selectDraft } from '../redux/draftsSlice';
 /**
  * Form values that survive a restart. `draft` is null until the first save, and `saveDraft` merges
  * its JSON-serialisable `values` into it.
+ *
+ * A draft also survives an app upgrade, so give every added field a default where it is read.
  */
 export const useDraft = (name) => {
   const dispatch = useDispatch();

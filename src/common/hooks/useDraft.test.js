@@ -47,11 +47,8 @@ describe('useDraft', () => {
     expect(getDraft()).toBeNull();
   });
 
-  it.each([
-    ['of another format version', JSON.stringify({ version: 0, drafts: { job: { sector: 1 } } })],
-    ['that are unreadable', '{"truncated'],
-  ])('discards stored drafts %s', async (_description, storedValue) => {
-    await AsyncStorage.setItem(`drafts:${user.id}`, storedValue);
+  it('discards stored drafts that are unreadable', async () => {
+    await AsyncStorage.setItem(`drafts:${user.id}`, '{"truncated');
 
     await renderEditor();
 

@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-// Increment when the fields of any draft change. Drafts with another version are discarded.
-const DRAFT_FORMAT_VERSION = 1;
 const USER_ID_KEY = 'userId';
 
 const getDraftsKey = (userId) => `drafts:${userId}`;
@@ -12,21 +10,17 @@ export const accountStorage = {
 
   writeUserId: (userId) => AsyncStorage.setItem(USER_ID_KEY, userId),
 
-  /** Resolves to `{}` when the stored value is missing, unreadable or of another version. */
+  /** Resolves to `{}` when the stored value is missing or unreadable. */
   readDrafts: async (userId) => {
     try {
-      const stored = JSON.parse(await AsyncStorage.getItem(getDraftsKey(userId)));
-      return stored?.version === DRAFT_FORMAT_VERSION ? stored.drafts : {};
+      return JSON.parse(await AsyncStorage.getItem(getDraftsKey(userId))) ?? {};
     } catch {
       return {};
     }
   },
 
   writeDrafts: (userId, drafts) =>
-    AsyncStorage.setItem(
-      getDraftsKey(userId),
-      JSON.stringify({ version: DRAFT_FORMAT_VERSION, drafts }),
-    ),
+    AsyncStorage.setItem(getDraftsKey(userId), JSON.stringify(drafts)),
 
   deleteValues: (userId) => AsyncStorage.multiRemove([USER_ID_KEY, getDraftsKey(userId)]),
 };

@@ -30,7 +30,10 @@ export const startSession =
     await accountStorage.writeUserId(user.id);
     await offlineCache.open(user.id);
     queryClient.setQueryData(meKeys.all, user);
-    dispatch(sessionStarted({ token, userId: user.id, drafts: {} }));
+
+    // Drafts remain when the previous token became unreadable without a sign-out.
+    const drafts = await accountStorage.readDrafts(user.id);
+    dispatch(sessionStarted({ token, userId: user.id, drafts }));
   };
 
 /** Removes the account from this device. A step that fails does not prevent the others. */
