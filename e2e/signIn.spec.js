@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { getButton, getHeading, getText, getTextbox, openNextStep } from './support/controls.js';
 import { test } from './support/fixtures.js';
 import { createAdmin, createTeacher, publishJob } from './support/server.js';
-import { enterCode, requestCode, signIn, signOut } from './support/signIn.js';
+import { enterCode, requestCode, signIn, signOutWithDraft } from './support/signIn.js';
 import { readStorage, waitUntilStored } from './support/storage.js';
 
 test('the emailed code signs in after a wrong code is refused', async ({ openApp }) => {
@@ -31,7 +31,7 @@ test('a second account on the same phone sees nothing of the first', async ({ op
   await waitUntilStored(page, 'Tūī Kindy');
   await page.reload();
 
-  await signOut(page);
+  await signOutWithDraft(page);
   await signIn(page, secondAdmin);
 
   await expect(getText(page, 'No jobs yet')).toBeVisible();

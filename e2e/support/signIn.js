@@ -17,8 +17,9 @@ export async function signIn(page, { email }) {
   await enterCode(page, await requestCode(page, email));
 }
 
-export async function signOut(page) {
+export async function signOutWithDraft(page) {
   await getTab(page, 'Profile').tap();
   await getButton(page, 'Sign out').tap();
+  await getButton(page, 'Sign out and discard').tap();
   await expect(getHeading(page, 'Sign in or join')).toBeVisible();
 }
