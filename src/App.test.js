@@ -4,6 +4,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, TextInput } from 'react-native';
 
 import { apiMock, createErrorReply, getRequests, keepPending } from '../test/apiMock';
+import { pressButton } from '../test/controls';
 import { createFakeServices } from '../test/createFakeServices';
 import { createTeacher } from '../test/factories/users';
 import { closeApp, renderApp, signIn } from '../test/renderApp';
@@ -50,7 +51,6 @@ const renderSignedInApp = async () => {
   return app;
 };
 
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 const findWelcomeHeading = () => screen.findByRole('heading', { name: 'Sign in or join' });
 
 const signOut = async () => {
@@ -229,16 +229,25 @@ describe('sign-out', () => {
     ]);
   });
 
-  it('leaves nothing of the account on the device', async () => {
-    const { services } = await renderSignedInApp();
+  it('leaves nothing in AsyncStorage', async () => {
+    await renderSignedInApp();
 
     await signOut();
     await closeApp();
 
-    expect(await services.tokenStore.getToken()).toBeNull();
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
-    expect(services.fileCache.deleteFiles).toHaveBeenCalled();
-    expect(services.pushGateway.unregister).toHaveBeenCalled();
+  });
+
+  it.each([
+    ['tokenStore', 'deleteToken'],
+    ['fileCache', 'deleteFiles'],
+    ['pushGateway', 'unregister'],
+  ])('calls %s.%s', async (serviceName, methodName) => {
+    const { services } = await renderSignedInApp();
+
+    await signOut();
+
+    expect(services[serviceName][methodName]).toHaveBeenCalled();
   });
 
   it('deletes the token when the server is unreachable', async () => {

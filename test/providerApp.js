@@ -1,14 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { getDatesInRange, getWeekday } from '../src/common/utils/dates';
 import ManageJobScreen from '../src/features/provider/screens/ManageJobScreen';
 import { apiMock, createPage } from './apiMock';
+import { pressButton } from './controls';
 import { createShortlist, createShortlistEntry } from './factories/applicants';
 import { createAdminJob } from './factories/jobs';
 import { createProviderAdmin } from './factories/users';
 import { renderApp } from './renderApp';
 import { renderScreen } from './renderScreen';
-import { advanceTime } from './renderWithProviders';
 
 const LAST_JOB_DEFAULTS = {
   startDate: '2027-02-04',
@@ -31,20 +29,6 @@ const replyWithCalendar = ({ params: { startDate, endDate } }) => {
   return [200, { days }];
 };
 
-/** Presses a control, then lets the resulting requests and navigation settle. */
-export const pressControl = async (role, name) => {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(1000);
-};
-
-export const pressButton = (name) => pressControl('button', name);
-
-export const pickValue = async (label, value) => {
-  await pressButton(new RegExp(`^${label},`));
-  await userEvent.paste(screen.getByTestId('date-time-value'), value);
-  await pressButton('Done');
-};
-
 /** Renders the whole app for an admin with no jobs, and opens the first step of Post job. */
 export const openPostJob = async ({
   defaults,
@@ -56,15 +40,13 @@ export const openPostJob = async ({
   apiMock.onGet('/jobs').reply(200, { ...createPage([]), stateCounts: {} });
   apiMock.onGet('/job-drafts/defaults').reply(200, { ...LAST_JOB_DEFAULTS, ...defaults });
   apiMock.onGet('/job-drafts/calendar').reply(replyWithCalendar);
-  apiMock
-    .onPost('/job-drafts/preview')
-    .reply(200, {
-      workDates: job.workDates,
-      totalMinutes: 480,
-      matchCount: 14,
-      suggestions: [],
-      ...preview,
-    });
+  apiMock.onPost('/job-drafts/preview').reply(200, {
+    workDates: job.workDates,
+    totalMinutes: 480,
+    matchCount: 14,
+    suggestions: [],
+    ...preview,
+  });
   apiMock.onPost('/jobs').reply(201, job);
   apiMock.onGet(`/jobs/${job.id}`).reply(200, job);
   apiMock.onGet(`/jobs/${job.id}/shortlist`).reply(200, createShortlist([createShortlistEntry()]));

@@ -6,14 +6,14 @@ import { createTeacher } from './factories/users';
 import { renderScreen } from './renderScreen';
 
 /** Sets the response to every later request for `job`. */
-export const serveJob = (job) => {
+export const mockJob = (job) => {
   apiMock.onGet(`/jobs/${job.id}`).reply(200, job);
   apiMock.onGet(`/jobs/${job.id}/questions`).reply(200, createPage([]));
 };
 
 /** Renders the teacher's job screen, and waits until `job` has loaded. */
 export const renderTeacherJob = async (job, { user = createTeacher() } = {}) => {
-  serveJob(job);
+  mockJob(job);
   const result = await renderScreen(JobScreen, { user, params: { jobId: job.id } });
   await screen.findByRole('heading', { name: job.organisation.name });
 

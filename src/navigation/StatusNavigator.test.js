@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../test/accountActions';
 import { apiMock } from '../../test/apiMock';
+import { pressButton } from '../../test/controls';
 import { createFakeNavigator as mockCreateNavigator } from '../../test/createFakeNavigator';
 import { createOwnCheck } from '../../test/factories/account';
 import { createTeacher, createUser } from '../../test/factories/users';

@@ -1,10 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createPage } from '../../test/apiMock';
+import { pressButton } from '../../test/controls';
 import { createApplication, createBookedJob, createTeacherJob } from '../../test/factories/jobs';
 import { createTeacher } from '../../test/factories/users';
 import { getLatestSocket } from '../../test/fakeSocket';
-import { pressButton } from '../../test/providerApp';
 import { closeApp, renderApp } from '../../test/renderApp';
 import { advanceTime } from '../../test/renderWithProviders';
 import JobCard from '../features/teacher/components/JobCard';

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { createProviderAdmin } from '../../../test/factories/users';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import Button from '../components/Button';
@@ -23,7 +24,6 @@ const DraftEditor = () => {
 };
 
 const renderEditor = () => renderWithProviders(<DraftEditor />, { user });
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 const getDraft = () => JSON.parse(screen.getByRole('status').props.children);
 
 describe('useDraft', () => {

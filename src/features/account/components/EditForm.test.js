@@ -1,18 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  fillField,
-  pressButton,
-  pressControl,
-  uploadDocument,
-} from '../../../../test/accountActions';
 import { apiMock, createErrorReply, getRequests } from '../../../../test/apiMock';
+import { fillField, pressButton, pressControl } from '../../../../test/controls';
 import {
   createProviderAdmin,
   createTeacher,
   createVerifier,
 } from '../../../../test/factories/users';
 import { renderScreen } from '../../../../test/renderScreen';
+import { uploadDocument } from '../../../../test/uploadActions';
 import EditAddressScreen from '../screens/EditAddressScreen';
 import EditAreaScreen from '../screens/EditAreaScreen';
 import EditDetailsScreen from '../screens/EditDetailsScreen';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '../../../../test/accountActions';
 import { apiMock, createErrorReply, createPage } from '../../../../test/apiMock';
+import { fillField, pressButton } from '../../../../test/controls';
 import { createLocality } from '../../../../test/factories/account';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import LocalityField from './LocalityField';

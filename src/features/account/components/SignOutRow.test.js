@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test/controls';
 import { createTeacher } from '../../../../test/factories/users';
-import { pressButton } from '../../../../test/providerApp';
 import { renderScreen } from '../../../../test/renderScreen';
 import { accountStorage } from '../../../common/redux/accountStorage';
 import SignOutRow from './SignOutRow';

@@ -1,12 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { pickFile, pressButton, uploadDocument } from '../../../../test/accountActions';
 import { apiMock, createErrorReply, keepPending } from '../../../../test/apiMock';
+import { pressButton } from '../../../../test/controls';
 import { createUploadedFile } from '../../../../test/factories/account';
 import { createUser } from '../../../../test/factories/users';
 import { renderScreen } from '../../../../test/renderScreen';
 import { advanceTime } from '../../../../test/renderWithProviders';
+import { pickFile, uploadDocument } from '../../../../test/uploadActions';
 import UploadField from './UploadField';
 
 const ADD_BUTTON = { name: 'ID, Add a photo or file' };
@@ -36,6 +37,11 @@ describe('UploadField', () => {
     await advanceTime(10_000);
 
     expect(screen.getByText('Uploading… 40%')).toBeOnTheScreen();
+  });
+
+  it('sets no timeout on the whole request', async () => {
+    const request = await startPendingUpload();
+
     expect(request.timeout).toBe(0);
   });
 

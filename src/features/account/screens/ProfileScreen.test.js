@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '../../../../test/accountActions';
 import { apiMock, getRequests } from '../../../../test/apiMock';
+import { pressButton, pressControl } from '../../../../test/controls';
 import { createOwnCheck } from '../../../../test/factories/account';
 import {
   createProviderAdmin,

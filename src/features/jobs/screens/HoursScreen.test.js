@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createPage } from '../../../../test/apiMock';
+import { pickValue, pressButton } from '../../../../test/controls';
 import { createProviderAdmin, createTeacher } from '../../../../test/factories/users';
 import { renderScreen } from '../../../../test/renderScreen';
-import { advanceTime } from '../../../../test/renderWithProviders';
 import HoursScreen from './HoursScreen';
 
 const SHIFT = {
@@ -32,10 +32,7 @@ const renderHours = async (user = createProviderAdmin()) => {
   return result;
 };
 
-const shareCsv = async () => {
-  await userEvent.press(screen.getByRole('button', { name: 'Share CSV' }));
-  await advanceTime(1000);
-};
+const shareCsv = () => pressButton('Share CSV');
 
 it("shows the server's total for the whole range", async () => {
   await renderHours();
@@ -70,9 +67,8 @@ it('loads a custom range', async () => {
   await renderHours();
 
   await userEvent.press(screen.getByRole('radio', { name: 'Custom' }));
-  await userEvent.press(screen.getByRole('button', { name: /^From/ }));
-  await userEvent.paste(screen.getByTestId('date-time-value'), '2027-02-05');
-  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  await pickValue('From', '2027-02-05');
 
   expect(await screen.findByText(/no shifts for Fri 5 – Sun 7 Feb/)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, getRequests } from '../../../../test/apiMock';
+import { pressButton } from '../../../../test/controls';
 import { createFakeServices } from '../../../../test/createFakeServices';
 import { createTeacher } from '../../../../test/factories/users';
 import { closeApp } from '../../../../test/renderApp';
@@ -35,8 +36,6 @@ const renderWithRealtime = async (Component, services, user = createTeacher()) =
   await renderScreen(Subject, { user, services });
   await advanceTime(100);
 };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 const expectTokenRegistered = () =>
   waitFor(() =>

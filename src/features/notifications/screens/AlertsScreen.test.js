@@ -7,6 +7,7 @@ import {
   getRequests,
   keepPending,
 } from '../../../../test/apiMock';
+import { findButton } from '../../../../test/controls';
 import { createProviderAdmin, createTeacher } from '../../../../test/factories/users';
 import { renderScreen } from '../../../../test/renderScreen';
 import AlertsBell from '../components/AlertsBell';
@@ -35,8 +36,6 @@ const mockNotifications = (notifications) => {
 
 const renderAlerts = (user = createTeacher()) =>
   renderScreen(AlertsScreen, { user, routeNames: ['Job'] });
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 describe('AlertsScreen', () => {
   it('groups alerts by the day in New Zealand', async () => {

@@ -1,16 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import {
-  fillField,
-  pressButton,
-  pressControl,
-  uploadDocument,
-} from '../../../../test/accountActions';
 import { apiMock, createErrorReply, createPage, getRequests } from '../../../../test/apiMock';
+import { fillField, pressButton, pressControl } from '../../../../test/controls';
 import { createLocality, createUploadedFile } from '../../../../test/factories/account';
 import { createProviderAdmin, createTeacher, createUser } from '../../../../test/factories/users';
 import { closeApp, renderApp } from '../../../../test/renderApp';
+import { uploadDocument } from '../../../../test/uploadActions';
 
 const LOCALITY = createLocality();
 const PENDING_ADMIN = createProviderAdmin({ status: 'pending' });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { apiMock, createPage, getRequests } from '../../../../test/apiMock';
+import { pressButton, pressControl } from '../../../../test/controls';
 import {
   createApplicant,
   createShortlist,
@@ -13,7 +14,7 @@ import {
   createShift,
   createTeacherSummary,
 } from '../../../../test/factories/jobs';
-import { pressButton, pressControl, renderManageJob } from '../../../../test/providerApp';
+import { renderManageJob } from '../../../../test/providerApp';
 import { advanceTime } from '../../../../test/renderWithProviders';
 
 const JOB_URL = `/jobs/${createAdminJob().id}`;

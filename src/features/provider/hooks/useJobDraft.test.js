@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test/controls';
 import { createProviderAdmin } from '../../../../test/factories/users';
-import { pressButton } from '../../../../test/providerApp';
 import { renderScreen } from '../../../../test/renderScreen';
 import Button from '../../../common/components/Button';
 import Text from '../../../common/components/Text';

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createPage, getRequests, keepPending } from '../../../../test/apiMock';
+import { pressButton } from '../../../../test/controls';
 import { createAdminJob } from '../../../../test/factories/jobs';
 import { createProviderAdmin } from '../../../../test/factories/users';
-import { pressButton } from '../../../../test/providerApp';
 import { renderApp } from '../../../../test/renderApp';
 
 const job = createAdminJob({

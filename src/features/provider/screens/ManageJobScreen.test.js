@@ -1,10 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createErrorReply, getRequests } from '../../../../test/apiMock';
+import { pressButton, pressControl } from '../../../../test/controls';
 import { createAdminBooking } from '../../../../test/factories/applicants';
 import { createAdminJob, createApplication, createShift } from '../../../../test/factories/jobs';
 import { createProviderAdmin } from '../../../../test/factories/users';
-import { pressButton, pressControl, renderManageJob } from '../../../../test/providerApp';
+import { renderManageJob } from '../../../../test/providerApp';
 import { renderScreen } from '../../../../test/renderScreen';
 import ManageJobScreen from './ManageJobScreen';
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock, createErrorReply, createPage, getRequests } from '../../../../test/apiMock';
+import { pickValue, pressButton, pressControl } from '../../../../test/controls';
 import { createAdminJob, createApplication } from '../../../../test/factories/jobs';
-import { openPostJob, pickValue, pressButton, pressControl } from '../../../../test/providerApp';
+import { openPostJob } from '../../../../test/providerApp';
 import { closeApp } from '../../../../test/renderApp';
 import { advanceTime } from '../../../../test/renderWithProviders';
 

@@ -1,8 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, getRequests, keepPending } from '../../../../test/apiMock';
+import { pressButton, pressControl } from '../../../../test/controls';
 import { createProviderAdmin } from '../../../../test/factories/users';
-import { openPostJob, pressButton, pressControl } from '../../../../test/providerApp';
+import { openPostJob } from '../../../../test/providerApp';
 import { closeApp, renderApp } from '../../../../test/renderApp';
 
 const openRoleStep = async (options) => {

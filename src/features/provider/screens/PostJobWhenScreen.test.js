@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { getRequests } from '../../../../test/apiMock';
+import { pickValue, pressButton, pressControl } from '../../../../test/controls';
 import { createProviderAdmin } from '../../../../test/factories/users';
-import { openPostJob, pickValue, pressButton, pressControl } from '../../../../test/providerApp';
+import { openPostJob } from '../../../../test/providerApp';
 import { closeApp } from '../../../../test/renderApp';
 import { getWeekday } from '../../../common/utils/dates';
 

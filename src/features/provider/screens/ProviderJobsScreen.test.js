@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock, createErrorReply, createPage, getRequests } from '../../../../test/apiMock';
+import { pressButton } from '../../../../test/controls';
 import { createApplicant } from '../../../../test/factories/applicants';
 import { createAdminJob, createApplication } from '../../../../test/factories/jobs';
 import { createProviderAdmin } from '../../../../test/factories/users';
-import { pressButton } from '../../../../test/providerApp';
 import { renderScreen } from '../../../../test/renderScreen';
 import ProviderJobsScreen from './ProviderJobsScreen';
 

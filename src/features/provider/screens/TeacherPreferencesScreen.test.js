@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock, createPage } from '../../../../test/apiMock';
+import { pressButton, pressControl } from '../../../../test/controls';
 import { createTeacherSummary } from '../../../../test/factories/jobs';
 import { createProviderAdmin } from '../../../../test/factories/users';
-import { pressButton, pressControl } from '../../../../test/providerApp';
 import { renderScreen } from '../../../../test/renderScreen';
 import TeacherPreferencesScreen from './TeacherPreferencesScreen';
 

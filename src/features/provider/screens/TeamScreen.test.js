@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createErrorReply, createPage, getRequests } from '../../../../test/apiMock';
+import { pressButton } from '../../../../test/controls';
 import { createProviderAdmin } from '../../../../test/factories/users';
 import { renderScreen } from '../../../../test/renderScreen';
-import { advanceTime } from '../../../../test/renderWithProviders';
 import TeamScreen from './TeamScreen';
 
 const ADMIN = createProviderAdmin();
@@ -30,11 +30,6 @@ const renderTeam = async (invitations = []) => {
   await screen.findByText('Jo Bennett');
 
   return result;
-};
-
-const pressButton = async (name) => {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(1000);
 };
 
 const inviteColleague = async (email) => {

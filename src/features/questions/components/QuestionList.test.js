@@ -7,14 +7,13 @@ import {
   getRequests,
   keepPending,
 } from '../../../../test/apiMock';
+import { fillField, findButton, pressButton } from '../../../../test/controls';
 import { createProviderAdmin, createTeacher } from '../../../../test/factories/users';
 import { renderScreen } from '../../../../test/renderScreen';
-import { advanceTime } from '../../../../test/renderWithProviders';
 import QuestionList from './QuestionList';
 
 const QUESTIONS_URL = '/jobs/job-1/questions';
 const QUESTION_URL = '/questions/question-1';
-const SHEET_ANIMATION_MS = 1000;
 
 const createQuestion = (overrides) => ({
   id: 'question-1',
@@ -41,13 +40,6 @@ const renderQuestions = (user, questions, { isActive = true } = {}) => {
   return renderScreen(Subject, { user });
 };
 
-const findButton = (name) => screen.findByRole('button', { name });
-
-const pressButton = async (name) => {
-  await userEvent.press(await findButton(name));
-  await advanceTime(SHEET_ANIMATION_MS);
-};
-
 const typeQuestion = async (text) => {
   await pressButton('Ask a question');
   await userEvent.paste(await screen.findByLabelText('Your question'), text);
@@ -72,16 +64,24 @@ describe('QuestionList for a teacher', () => {
     expect(screen.queryByRole('button', { name: 'Unpin' })).not.toBeOnTheScreen();
   });
 
-  it('sends the trimmed question and lists it', async () => {
+  it('sends the trimmed question', async () => {
     await renderQuestions(teacher, []);
     await typeQuestion(' Is lunch provided? ');
-    mockQuestions([createQuestion()]);
 
     await pressButton('Send question');
 
     expect(getRequests('post', QUESTIONS_URL)).toMatchObject([
       { body: { text: 'Is lunch provided?' } },
     ]);
+  });
+
+  it('lists a question once it is sent', async () => {
+    await renderQuestions(teacher, []);
+    await typeQuestion('Is lunch provided?');
+    mockQuestions([createQuestion()]);
+
+    await pressButton('Send question');
+
     expect(screen.getByText('Is lunch provided?')).toBeOnTheScreen();
   });
 
@@ -160,16 +160,22 @@ describe('QuestionList for an admin', () => {
   const admin = createProviderAdmin();
   const getChanges = () => getRequests('patch', QUESTION_URL).map(({ body }) => body);
 
-  it('sends an answer and shows it', async () => {
-    await renderQuestions(admin, [createQuestion()]);
-    await pressButton('Answer');
-    await userEvent.paste(await screen.findByLabelText('Your answer'), 'Yes');
-    mockQuestions([createQuestion({ answer: 'Yes' })]);
+  describe('after answering', () => {
+    beforeEach(async () => {
+      await renderQuestions(admin, [createQuestion()]);
+      await pressButton('Answer');
+      await fillField('Your answer', 'Yes');
+      mockQuestions([createQuestion({ answer: 'Yes' })]);
+      await pressButton('Send answer');
+    });
 
-    await pressButton('Send answer');
+    it('has sent the answer', () => {
+      expect(getChanges()).toEqual([{ answer: 'Yes' }]);
+    });
 
-    expect(getChanges()).toEqual([{ answer: 'Yes' }]);
-    expect(screen.getByText('Yes')).toBeOnTheScreen();
+    it('shows the answer', () => {
+      expect(screen.getByText('Yes')).toBeOnTheScreen();
+    });
   });
 
   it('starts an edit from the current answer', async () => {

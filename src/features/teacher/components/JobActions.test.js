@@ -1,31 +1,30 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createErrorReply, getRequests } from '../../../../test/apiMock';
+import { pressButton } from '../../../../test/controls';
 import {
   createApplication,
   createBookedJob,
   createTeacherJob,
 } from '../../../../test/factories/jobs';
 import { closeApp } from '../../../../test/renderApp';
-import { renderTeacherJob, serveJob } from '../../../../test/renderTeacherJob';
+import { renderTeacherJob, mockJob } from '../../../../test/renderTeacherJob';
 
 const APPLICATION_URL = `/applications/${createApplication().id}`;
 
 const createJobWithApplication = (state, withdrawalCause = null) =>
   createTeacherJob({ teacherView: { application: createApplication({ state, withdrawalCause }) } });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
-const serveTransition = (url, resultingJob) => {
+const mockTransition = (url, resultingJob) => {
   apiMock.onPost(url).reply(200, resultingJob.teacherView.application);
-  serveJob(resultingJob);
+  mockJob(resultingJob);
 };
 
 describe('applying', () => {
   it('shows the application once it is sent', async () => {
     const job = createTeacherJob();
     await renderTeacherJob(job);
-    serveTransition(`/jobs/${job.id}/applications`, createJobWithApplication('applied'));
+    mockTransition(`/jobs/${job.id}/applications`, createJobWithApplication('applied'));
 
     await pressButton('Apply');
 
@@ -36,7 +35,7 @@ describe('applying', () => {
 describe('an invitation', () => {
   it('plays the haptic when accepting books the teacher', async () => {
     const { services } = await renderTeacherJob(createJobWithApplication('invited'));
-    serveTransition(`${APPLICATION_URL}/accept`, createBookedJob());
+    mockTransition(`${APPLICATION_URL}/accept`, createBookedJob());
 
     await pressButton('Accept');
     await screen.findByText('You’re booked');
@@ -47,7 +46,7 @@ describe('an invitation', () => {
   it('says that someone else got the job when accepting is refused', async () => {
     await renderTeacherJob(createJobWithApplication('invited'));
     apiMock.onPost(`${APPLICATION_URL}/accept`).reply(...createErrorReply(409, 'job_filled'));
-    serveJob(
+    mockJob(
       createTeacherJob({ state: 'filled', teacherView: { unavailableReason: 'job_filled' } }),
     );
 
@@ -58,7 +57,7 @@ describe('an invitation', () => {
 
   it('can be declined without a reason', async () => {
     await renderTeacherJob(createJobWithApplication('invited'));
-    serveTransition(`${APPLICATION_URL}/decline`, createJobWithApplication('declined'));
+    mockTransition(`${APPLICATION_URL}/decline`, createJobWithApplication('declined'));
 
     await pressButton('Decline');
     await pressButton('Decline invitation');
@@ -84,7 +83,7 @@ describe('withdrawing from a booking', () => {
   });
 
   it('sends the chosen reason with the typed message', async () => {
-    serveTransition(url, createJobWithApplication('withdrawn', 'teacher_withdrew'));
+    mockTransition(url, createJobWithApplication('withdrawn', 'teacher_withdrew'));
 
     await userEvent.press(await screen.findByRole('radio', { name: 'I’m unwell' }));
     await userEvent.paste(screen.getByLabelText('Message (optional)'), ' Back on Monday ');

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, getRequests } from '../../../../test/apiMock';
+import { pickValue, pressButton, pressControl } from '../../../../test/controls';
 import {
   createAdminFields,
   createPassedChecks,
@@ -9,14 +10,8 @@ import {
   createVerifiedReview,
 } from '../../../../test/factories/reviews';
 import { renderReview, REVIEW_URL } from '../../../../test/renderReview';
-import { advanceTime } from '../../../../test/renderWithProviders';
 
 const POLICE_VET_URL = `${REVIEW_URL}/checks/police_vet`;
-
-const pressControl = async (role, name) => {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(1000);
-};
 
 const renderCheck = (kind, checkOverrides, reviewOverrides) =>
   renderReview(
@@ -37,7 +32,7 @@ describe('evidence', () => {
   it('opens in the image viewer', async () => {
     await renderCheck('id');
 
-    await pressControl('button', 'Open Photo ID');
+    await pressButton('Open Photo ID');
 
     expect(screen.getByLabelText('Enlarged image')).toBeOnTheScreen();
   });
@@ -45,8 +40,8 @@ describe('evidence', () => {
   it('is downloaded at every opening', async () => {
     const { services } = await renderCheck('police_vet');
 
-    await pressControl('button', 'Open Police vetting');
-    await pressControl('button', 'Open Police vetting');
+    await pressButton('Open Police vetting');
+    await pressButton('Open Police vetting');
 
     expect(services.fileCache.downloadFile).toHaveBeenCalledTimes(2);
   });
@@ -54,7 +49,7 @@ describe('evidence', () => {
   it("for a registration is the Teaching Council's register", async () => {
     const { services } = await renderCheck('registration');
 
-    await pressControl('button', 'Open register');
+    await pressButton('Open register');
 
     expect(services.externalApps.openWebPage).toHaveBeenCalledWith(
       expect.stringContaining('https://teachingcouncil.nz/'),
@@ -66,7 +61,7 @@ describe('a decided check', () => {
   it('can be changed after expanding it', async () => {
     await renderCheck('id', { result: 'pass' });
 
-    await pressControl('button', /Photo ID/);
+    await pressButton(/Photo ID/);
     await pressControl('radio', 'Fail Photo ID');
 
     expect(getRequests('put', `${REVIEW_URL}/checks/id`)).toMatchObject([
@@ -80,9 +75,7 @@ describe('a police vet', () => {
     await renderCheck('police_vet', {}, { revision: 7 });
 
     await userEvent.paste(screen.getByLabelText('Reference'), '26-04817');
-    await pressControl('button', /Date of result/);
-    await userEvent.paste(screen.getByTestId('date-time-value'), '2026-08-12');
-    await pressControl('button', 'Done');
+    await pickValue('Date of result', '2026-08-12');
     await pressControl('radio', 'Pass Police vetting');
 
     expect(getRequests('put', POLICE_VET_URL)).toMatchObject([
@@ -137,7 +130,7 @@ describe("a verified user's renewal", () => {
     await renderRenewal();
 
     await pressControl('radio', 'Fail Police vetting renewal');
-    await pressControl('button', 'Fail and suspend');
+    await pressButton('Fail and suspend');
 
     expect(getRequests('put', POLICE_VET_URL)).toMatchObject([{ body: { result: 'fail' } }]);
   });

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, createErrorReply, getRequests } from '../../../../test/apiMock';
+import { pressButton } from '../../../../test/controls';
 import {
   createAdminFields,
   createReview,
@@ -11,8 +12,6 @@ import { renderReview, REVIEW_URL } from '../../../../test/renderReview';
 import { advanceTime } from '../../../../test/renderWithProviders';
 
 const NOTE = 'Your ID photo is blurry.';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 const submitNote = async ({ openWith, confirmWith }) => {
   await pressButton(openWith);

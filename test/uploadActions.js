@@ -1,15 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock } from './apiMock';
+import { pressButton } from './controls';
 import { createUploadedFile } from './factories/account';
-
-export const pressControl = async (role, name) =>
-  userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-
-export const pressButton = (name) => pressControl('button', name);
-
-export const fillField = async (label, text) =>
-  userEvent.paste(await screen.findByLabelText(label), text);
 
 export const pickFile = async (fieldLabel, sourceName = /Choose a file/) => {
   await pressButton(`${fieldLabel}, Add a photo or file`);
