@@ -9,7 +9,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 
 // Keeps the focused field's border and its error message visible below the caret.
-const CARET_CLEARANCE = 56;
+const CARET_OFFSET = 56;
 
 /**
  * The root of every screen. Scrollable content is padded and spaced. With `isScrollable` false,
@@ -35,7 +35,7 @@ const Screen = ({ header, footer, children, isScrollable = true, onRefresh }) =>
             !header && styles.contentWithoutHeader,
             { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
           ]}
-          bottomOffset={CARET_CLEARANCE + (footer ? footerHeight - footerInset : 0)}
+          bottomOffset={CARET_OFFSET + (footer ? footerHeight - footerInset : 0)}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

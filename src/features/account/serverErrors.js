@@ -27,7 +27,7 @@ const getFieldMessage = (error, fieldName) => {
 };
 
 /** The fields of `schema` that the server refused with `error`. */
-export const getRefusedFieldNames = (error, schema) => {
+export const getInvalidFieldNames = (error, schema) => {
   const fieldNames =
     error.code === 'licence_taken'
       ? ['licenceNo']
@@ -38,7 +38,7 @@ export const getRefusedFieldNames = (error, schema) => {
 
 export const showFieldErrors = (formik, error, schema) => {
   const errors = Object.fromEntries(
-    getRefusedFieldNames(error, schema).map((name) => [name, getFieldMessage(error, name)]),
+    getInvalidFieldNames(error, schema).map((name) => [name, getFieldMessage(error, name)]),
   );
 
   formik.setTouched(setNestedObjectValues(errors, true), false);

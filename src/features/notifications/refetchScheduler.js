@@ -5,22 +5,22 @@ import { hashKey } from '@tanstack/react-query';
  * Calls during that refetch and the following `cooldownMs` are merged into one more.
  */
 export const createRefetchScheduler = (queryClient) => {
-  const busyHashes = new Set();
+  const activeHashes = new Set();
   const pendingHashes = new Set();
 
   const scheduleRefetch = async (queryKey, cooldownMs) => {
     const hash = hashKey(queryKey);
-    if (busyHashes.has(hash)) {
+    if (activeHashes.has(hash)) {
       pendingHashes.add(hash);
       return;
     }
 
-    busyHashes.add(hash);
+    activeHashes.add(hash);
     // Invalidation does not restart a query's first fetch, whose response may predate the event.
     if (queryClient.isFetching({ queryKey }) > 0) pendingHashes.add(hash);
     await queryClient.invalidateQueries({ queryKey });
     setTimeout(() => {
-      busyHashes.delete(hash);
+      activeHashes.delete(hash);
       if (pendingHashes.delete(hash)) scheduleRefetch(queryKey, cooldownMs);
     }, cooldownMs);
   };

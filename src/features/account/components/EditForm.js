@@ -13,7 +13,7 @@ import { accountApi } from '../api/accountApi';
 import { useIsUploading } from '../hooks/useUpload';
 import { useUserMutation } from '../hooks/useUserMutation';
 import { createProfileUpdate, getProfileValues } from '../profileValues';
-import { getRefusedFieldNames, showFieldErrors } from '../serverErrors';
+import { getInvalidFieldNames, showFieldErrors } from '../serverErrors';
 import DiscardGuard from './DiscardGuard';
 import ProfileFields from './ProfileFields';
 import SubmitFooter from './SubmitFooter';
@@ -34,7 +34,7 @@ const EditForm = ({ title, schema, notice, submitLabel, saveValues = updateProfi
   const user = useCurrentUser();
   const isUploading = useIsUploading();
   const save = useUserMutation({ mutationFn: saveValues, meta: { showsErrorInline: true } });
-  const isFormError = save.isError && getRefusedFieldNames(save.error, schema).length === 0;
+  const isFormError = save.isError && getInvalidFieldNames(save.error, schema).length === 0;
 
   const formik = useFormik({
     initialValues: getProfileValues(user),

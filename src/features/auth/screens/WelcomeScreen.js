@@ -15,7 +15,7 @@ import WelcomeHero from '../components/WelcomeHero';
 import { useRequestCode, useSignIn } from '../hooks/useAuthMutations';
 
 // Keeps the field's error and the submit button between the caret and the keyboard.
-const KEYBOARD_CLEARANCE = 148;
+const KEYBOARD_OFFSET = 148;
 
 const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ const WelcomeScreen = ({ navigation }) => {
     <KeyboardAwareScrollView
       style={{ backgroundColor: colors.surface }}
       contentContainerStyle={styles.content}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       bounces={false}
     >

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import DateTile from '../../../common/components/DateTile';
 import Text from '../../../common/components/Text';
-import { addNoBreakSpaces } from '../../../common/utils/addNoBreakSpaces';
 import { useToday } from '../../../common/hooks/useToday';
+import { addNoBreakSpaces } from '../../../common/utils/addNoBreakSpaces';
 import { spacing } from '../../../theme';
 
 /** The head of a job card. Falsy `lines` are omitted. */

@@ -49,7 +49,7 @@ export const useRealtimeConnection = (watchedJobIds) => {
   });
 
   // The server keeps neither rooms nor missed events between connections.
-  const resynchronise = useEffectEvent((socket) => {
+  const restoreSubscriptions = useEffectEvent((socket) => {
     socket.emit('jobs:watch', { jobIds: watchedJobIds }, () =>
       RECONNECTION_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey })),
     );
@@ -75,7 +75,7 @@ export const useRealtimeConnection = (watchedJobIds) => {
       onRefused: () => refetchUser(),
     });
     socketRef.current = socket;
-    socket.on('connect', () => resynchronise(socket));
+    socket.on('connect', () => restoreSubscriptions(socket));
     socket.on('push', (message, acknowledge) => displayPush(message, acknowledge));
     for (const [eventName, listKeys] of Object.entries(LIST_KEYS_BY_EVENT)) {
       socket.on(eventName, ({ jobId }) => refetchJob(jobId, listKeys));

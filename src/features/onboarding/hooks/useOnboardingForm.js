@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { useEffect } from 'react';
 
-import { getRefusedFieldNames, showFieldErrors } from '../../account/serverErrors';
+import { getInvalidFieldNames, showFieldErrors } from '../../account/serverErrors';
 import { ONBOARDING_FLOWS } from '../onboardingFlows';
 import { useOnboardingDraft } from './useOnboardingDraft';
 import { useSubmitOnboarding } from './useOnboardingMutations';
@@ -13,14 +13,14 @@ export const useOnboardingForm = () => {
   const { steps } = ONBOARDING_FLOWS[roleOption.flowName];
   const isLastStep = stepIndex === steps.length - 1;
 
-  const findRefusedStepIndex = (error) =>
-    steps.findIndex(({ schema }) => getRefusedFieldNames(error, schema).length > 0);
+  const findInvalidStepIndex = (error) =>
+    steps.findIndex(({ schema }) => getInvalidFieldNames(error, schema).length > 0);
 
-  const openRefusedStep = (error, formikHelpers) => {
-    const refusedIndex = findRefusedStepIndex(error);
-    if (refusedIndex === -1) return;
-    saveDraft({ stepIndex: refusedIndex });
-    showFieldErrors(formikHelpers, error, steps[refusedIndex].schema);
+  const openInvalidStep = (error, formikHelpers) => {
+    const invalidIndex = findInvalidStepIndex(error);
+    if (invalidIndex === -1) return;
+    saveDraft({ stepIndex: invalidIndex });
+    showFieldErrors(formikHelpers, error, steps[invalidIndex].schema);
   };
 
   const formik = useFormik({
@@ -30,7 +30,7 @@ export const useOnboardingForm = () => {
       formikHelpers.resetForm({ values: submittedValues });
       if (isLastStep) {
         submission.mutate(submittedValues, {
-          onError: (error) => openRefusedStep(error, formikHelpers),
+          onError: (error) => openInvalidStep(error, formikHelpers),
         });
       } else {
         saveDraft({ stepIndex: stepIndex + 1 });
@@ -47,7 +47,7 @@ export const useOnboardingForm = () => {
     saveDraft({ stepIndex: stepIndex - 1 });
   };
 
-  const isFieldError = submission.isError && findRefusedStepIndex(submission.error) !== -1;
+  const isFieldError = submission.isError && findInvalidStepIndex(submission.error) !== -1;
 
   return {
     formik,
