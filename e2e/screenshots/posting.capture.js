@@ -1,4 +1,4 @@
-import { getButton, getTextbox, openNextStep, pickDate } from '../support/controls.js';
+import { getButton, getTab, getTextbox, openNextStep, pickDate } from '../support/controls.js';
 import { test } from '../support/fixtures.js';
 import { chooseDates } from '../support/jobScreens.js';
 import { createAdmin, createTeacher, publishJob } from '../support/server.js';
@@ -42,6 +42,9 @@ test('posting a job', async ({ openApp }) => {
   await tapButton(page, 'Edit dates and hours');
   await goBack(page);
   await captureText(page, '4-posting/jobs-with-draft', 'Finish your draft');
+  await getTab(page, 'Profile').tap();
+  await captureSheet(page, '7-account/sign-out-sheet', 'Sign out');
+  await getTab(page, 'Jobs').tap();
 
   await tapButton(page, 'invited');
   await tapButton(page, 'Job options');

@@ -21,7 +21,6 @@ import {
   captureQueryStates,
   captureSheet,
   captureText,
-  closeSheet,
   goBack,
   tapButton,
   tapRadio,
@@ -43,7 +42,7 @@ test('verifier’s queues', async ({ openApp }) => {
   await captureOffline(page, '6-verifier/queue');
 
   await tapButton(page, 'Ravi Kumar');
-  await captureText(page, '6-verifier/review', 'photo-id.png');
+  await captureText(page, '6-verifier/review', 'photo-id');
   await captureOffline(page, '6-verifier/review');
   await captureSheet(page, '6-verifier/review-document', 'Open Photo ID');
   await captureFormSheet(
@@ -93,9 +92,6 @@ test('verifier’s queues', async ({ openApp }) => {
   await tapButton(page, 'Photo ID');
   await tapRadio(page, 'Fail Photo ID');
   await captureText(page, '6-verifier/review-fail-sheet', 'Fail and suspend');
-  await closeSheet(page);
-  await tapButton(page, 'History');
-  await captureText(page, '6-verifier/history-empty', 'No history yet');
 });
 
 test('verifier with an empty queue', async ({ openApp }) => {
@@ -108,6 +104,11 @@ test('verifier with an empty queue', async ({ openApp }) => {
   await captureQueryStates(page, '6-verifier/people', '/verification/users', () =>
     getTab(page, 'People').tap(),
   );
+  await tapButton(page, 'Tom Walsh');
+  await tapButton(page, 'History');
+  await captureText(page, '6-verifier/history-empty', 'No history yet');
+  await goBack(page);
+  await goBack(page);
   await deleteAccount(deletedTeacher);
   await tapButton(page, 'Tom Walsh');
   await captureText(page, '6-verifier/review-unavailable', 'Nothing to review');

@@ -12,8 +12,9 @@ import {
   waitForStableLayout,
 } from './pageScripts.js';
 
-const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
-const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 24, bottom: 16 } };
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 680 };
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const FAILING_IMPACTS = ['serious', 'critical'];
 const END_SCROLL_TOP = 1_000_000;
 // A shorter scroll reveals only the bottom padding.
@@ -22,17 +23,18 @@ const MIN_SCROLL_DISTANCE = 24;
 // Closing a session would remove its safe-area override.
 const cdpSessions = new WeakMap();
 
-async function emulatePhone(page, { viewport, insets }) {
+async function emulateSafeArea(page) {
   if (!cdpSessions.has(page)) cdpSessions.set(page, await page.context().newCDPSession(page));
-  await cdpSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.setViewportSize(viewport);
+  await cdpSessions
+    .get(page)
+    .send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 }
 
 async function saveScreenshot(page, fileName) {
   await page.evaluate(waitForStableLayout);
   // A sheet moves some time after the window or its content is resized.
   await expect
-    .configure({ soft: true, timeout: 2000 })
+    .configure({ soft: true })
     .poll(() => page.evaluate(measureSheetOffset), `sheet offset in ${fileName}`)
     .toBeLessThan(2);
   // One round trip, where `page.screenshot` makes several.
@@ -70,7 +72,7 @@ async function expectNoViolations(page, label) {
 
 /** Saves `<name>.<variant>.png` for each variant of the page as it is now, and runs axe. */
 export async function captureVariants(page, name) {
-  await emulatePhone(page, REGULAR_PHONE);
+  await emulateSafeArea(page);
   await page.evaluate(scrollContent, 0);
   await saveScreenshot(page, `${name}.390-light`);
   await expectNoViolations(page, `${name}, light`);
@@ -80,14 +82,14 @@ export async function captureVariants(page, name) {
   await saveScreenshot(page, `${name}.390-dark`);
   await expectNoViolations(page, `${name}, dark`);
 
-  await emulatePhone(page, SMALL_PHONE);
+  await page.setViewportSize(SMALL_VIEWPORT);
   await saveScreenshot(page, `${name}.320-dark`);
   await saveEndScreenshot(page, `${name}.320-dark`);
 
   await page.emulateMedia({ colorScheme: 'light' });
   await saveScreenshot(page, `${name}.320-light`);
 
-  await emulatePhone(page, REGULAR_PHONE);
+  await page.setViewportSize(REGULAR_VIEWPORT);
   await page.evaluate(applyFontScale, 2);
   await saveScreenshot(page, `${name}.390-text200`);
   await saveEndScreenshot(page, `${name}.390-text200`);

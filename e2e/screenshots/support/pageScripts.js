@@ -28,7 +28,7 @@ export function applyFontScale(fontScale) {
 
 /** Resolves once the document has stayed unchanged for several frames. */
 export async function waitForStableLayout() {
-  const STABLE_FRAME_COUNT = 2;
+  const STABLE_FRAME_COUNT = 3;
   let frameCount = 0;
   const observer = new MutationObserver(() => (frameCount = 0));
   observer.observe(document.body, { attributes: true, childList: true, subtree: true });

@@ -17,7 +17,7 @@ export const goBack = (page) => getButton(page, 'Back').tap();
 export const getSheet = (page) => page.getByRole('dialog');
 
 export async function closeSheet(page) {
-  await getButton(getSheet(page), 'Close').tap();
+  await getButton(getSheet(page), /^Close/).tap();
   await expect(getSheet(page)).toHaveCount(0);
 }
 

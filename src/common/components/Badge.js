@@ -10,7 +10,7 @@ const Badge = ({ label, icon, tone = 'neutral' }) => {
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Soft`] }]}>
-      {icon ? <Icon name={icon} size={13} color={tone} /> : null}
+      {icon ? <Icon isInline name={icon} size={13} color={tone} /> : null}
       <Text variant="badge" color={tone} style={styles.label}>
         {label}
       </Text>

@@ -46,7 +46,7 @@ const Button = ({
       ]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon ? <Icon name={icon} color={foreground} /> : null}
+        {icon ? <Icon isInline name={icon} color={foreground} /> : null}
         <Text
           variant={isRegular ? 'bodyStrong' : 'labelStrong'}
           color={foreground}

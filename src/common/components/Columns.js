@@ -3,16 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
-const MIN_COLUMN_WIDTH = 120;
-
 /** Equal columns of fields or buttons, which stack when large text leaves them too narrow. */
-const Columns = ({ children }) => {
+const Columns = ({ minColumnWidth = 120, children }) => {
   const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
+        <View key={child.key} style={[styles.column, { flexBasis: minColumnWidth * fontScale }]}>
           {child}
         </View>
       ))}

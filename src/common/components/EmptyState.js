@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.xxxl,
   },
-  action: { marginTop: spacing.sm },
+  action: { minWidth: 160, marginTop: spacing.sm },
 });
 
 export default EmptyState;

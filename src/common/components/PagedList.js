@@ -9,6 +9,7 @@ import Notice from './Notice';
 import PagedListCell from './PagedListCell';
 import PagedListRow from './PagedListRow';
 import QueryState from './QueryState';
+import SkeletonRows from './SkeletonRows';
 
 const getItemId = (item) => item.id;
 
@@ -37,7 +38,7 @@ const PagedList = ({
   header,
   footer,
   emptyState,
-  skeleton,
+  skeleton = isGrouped ? <SkeletonRows /> : undefined,
   onRefresh = () => query.refetch({ throwOnError: true }),
 }) => {
   const { t } = useTranslation();

@@ -51,11 +51,11 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     marginRight: -spacing.md,
     marginBottom: -spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   footer: { gap: spacing.sm, marginTop: spacing.xs },
 });
 

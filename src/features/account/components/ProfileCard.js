@@ -18,7 +18,7 @@ const ProfileCard = ({ user }) => {
       <RemoteAvatar name={user.displayName} photoId={user.teacher?.photoId} size={64} />
       <View style={!isStacked && styles.body}>
         <Text variant="heading">{user.displayName}</Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={2}>
+        <Text variant="secondary" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
         <BadgeRow style={styles.badges}>

@@ -13,7 +13,8 @@ const COMPACT_WINDOW_HEIGHT = 700;
 const WelcomeHero = () => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT * fontScale;
 
   return (
     <LinearGradient
@@ -24,7 +25,7 @@ const WelcomeHero = () => {
       <Text role="heading" variant="display" style={styles.name}>
         {t('auth.welcome.appName')}
       </Text>
-      <Text align="center" style={styles.tagline}>
+      <Text align="center" maxFontSizeMultiplier={1.5} style={styles.tagline}>
         {t('auth.welcome.tagline')}
       </Text>
     </LinearGradient>

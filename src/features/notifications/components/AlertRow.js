@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import ListRow from '../../../common/components/ListRow';
 import Text from '../../../common/components/Text';
+import { useIsLargeText } from '../../../common/hooks/useIsLargeText';
 import { getZonedDate, getZonedTime } from '../../../common/utils/dates';
 import { formatRelativeTime, formatTime } from '../../../common/utils/formatters';
 import { radius, spacing, useTheme } from '../../../theme';
@@ -35,6 +36,7 @@ const formatCreatedAt = (createdAt, currentTime, timeZone) =>
 const AlertRow = ({ notification, currentTime, timeZone, onOpen }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { kind, title, body, jobId, createdAt, readAt } = notification;
   const isUnread = readAt === null;
   const time = formatCreatedAt(createdAt, currentTime, timeZone);
@@ -51,7 +53,7 @@ const AlertRow = ({ notification, currentTime, timeZone, onOpen }) => {
       hasChevron={false}
       accessory={isUnread && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
     >
-      <Text variant="secondary" color="textMuted" numberOfLines={4}>
+      <Text variant="secondary" color="textMuted" numberOfLines={isLargeText ? 8 : 4}>
         {body}
       </Text>
       <Text variant="badge" color="textMuted" style={styles.time}>

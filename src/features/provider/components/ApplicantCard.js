@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import Text from '../../../common/components/Text';
 import { useCurrentTime } from '../../../common/hooks/useCurrentTime';
@@ -18,9 +19,13 @@ const ApplicantCard = ({ applicant, onSelect }) => {
       subtitle={formatRelativeTime(updatedAt, currentTime)}
       onPress={() => onSelect(teacher.id)}
     >
-      {cause && <Text variant="label">{t(`manageJob.applicants.causes.${cause}`)}</Text>}
-      {reason ? (
-        <Text variant="secondary">{t('manageJob.applicants.reason', { reason })}</Text>
+      {cause || reason ? (
+        <View>
+          {cause && <Text variant="label">{t(`manageJob.applicants.causes.${cause}`)}</Text>}
+          {reason ? (
+            <Text variant="secondary">{t('manageJob.applicants.reason', { reason })}</Text>
+          ) : null}
+        </View>
       ) : null}
     </TeacherCard>
   );

@@ -23,14 +23,14 @@ const TeacherCard = ({ teacher, application, subtitle, action, onPress, children
 
   return (
     <Card>
-      <View style={styles.header}>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
         <ListRow
           leading={<RemoteAvatar name={teacher.displayName} photoId={teacher.photoId} />}
           title={teacher.displayName}
           subtitle={subtitle}
           hasChevron={false}
           onPress={teacher.isDeleted ? undefined : onPress}
-          style={[styles.summary, isLargeText && styles.fullWidth]}
+          style={isLargeText ? styles.stackedSummary : styles.summary}
         />
         {isConfirmable ? (
           <ConfirmButton key={application.id} applicationId={application.id} teacher={teacher} />
@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: 0 },
-  fullWidth: { flexBasis: '100%' },
+  stackedHeader: { alignItems: 'flex-start', gap: spacing.sm },
+  stackedSummary: { alignSelf: 'stretch', paddingVertical: 0 },
 });
 
 export default TeacherCard;

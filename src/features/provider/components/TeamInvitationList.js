@@ -9,7 +9,7 @@ import Notice from '../../../common/components/Notice';
 import QueryState from '../../../common/components/QueryState';
 import RowGroup from '../../../common/components/RowGroup';
 import SectionLabel from '../../../common/components/SectionLabel';
-import SkeletonList from '../../../common/components/SkeletonList';
+import SkeletonRows from '../../../common/components/SkeletonRows';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
 import { getZonedDate } from '../../../common/utils/dates';
 import { formatDate } from '../../../common/utils/formatters';
@@ -42,7 +42,7 @@ const TeamInvitationList = ({ query, onSelect }) => {
   return (
     <>
       <SectionLabel>{t('team.invitations.title')}</SectionLabel>
-      <QueryState query={query} skeleton={<SkeletonList count={1} />}>
+      <QueryState query={query} skeleton={<SkeletonRows count={1} />}>
         {(invitations) =>
           invitations.length === 0 ? (
             <Notice icon="people" message={t('team.invitations.empty')} />

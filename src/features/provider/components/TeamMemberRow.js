@@ -20,7 +20,7 @@ const TeamMemberRow = ({ member, onRemove }) => {
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
       subtitle={member.jobTitle}
-      trailing={
+      accessory={
         !isCurrentUser && (
           <IconButton
             icon="remove-circle-outline"
@@ -31,7 +31,7 @@ const TeamMemberRow = ({ member, onRemove }) => {
         )
       }
     >
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
         {member.email}
       </Text>
       <BadgeRow style={styles.badges}>

@@ -10,6 +10,7 @@ import QueryState from '../../../common/components/QueryState';
 import RowGroup from '../../../common/components/RowGroup';
 import Screen from '../../../common/components/Screen';
 import SectionLabel from '../../../common/components/SectionLabel';
+import SkeletonRows from '../../../common/components/SkeletonRows';
 import Text from '../../../common/components/Text';
 import { formatDateWithYear } from '../../../common/utils/formatters';
 import { CHECK_ICONS, formatCheckKind, getCheckResultBadge } from '../../account/checkLabels';
@@ -86,7 +87,9 @@ const CheckRecordScreen = ({ route }) => {
       header={<NavigationHeader title={t('manageJob.checkRecord.title')} />}
       onRefresh={() => query.refetch({ throwOnError: true })}
     >
-      <QueryState query={query}>{renderRecord}</QueryState>
+      <QueryState query={query} skeleton={<SkeletonRows count={3} />}>
+        {renderRecord}
+      </QueryState>
     </Screen>
   );
 };

@@ -1,11 +1,12 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import EmptyState from '../../../common/components/EmptyState';
 import ListRow from '../../../common/components/ListRow';
 import OfflineNotice from '../../../common/components/OfflineNotice';
 import PagedList from '../../../common/components/PagedList';
 import RowGroup from '../../../common/components/RowGroup';
-import SkeletonList from '../../../common/components/SkeletonList';
+import SkeletonRows from '../../../common/components/SkeletonRows';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
 import { useRefreshJob } from '../../jobs/hooks/useJob';
 import { useQuestions } from '../hooks/useQuestions';
@@ -26,6 +27,8 @@ const QuestionList = ({ job, header }) => {
   const [questionToAnswer, setQuestionToAnswer] = useState(null);
   const [questionToHide, setQuestionToHide] = useState(null);
   const isAdmin = role === 'provider_admin';
+  const emptyTitle = t(`questions.empty.${job.isActive ? 'title' : 'closedTitle'}`);
+  const emptyMessage = t(`questions.empty.message.${job.isActive ? role : 'closed'}`);
 
   const renderQuestion = useCallback(
     ({ item }) => (
@@ -48,7 +51,7 @@ const QuestionList = ({ job, header }) => {
         query={questionsQuery}
         renderItem={renderQuestion}
         onRefresh={refreshJob}
-        skeleton={<SkeletonList count={1} />}
+        skeleton={<SkeletonRows count={2} />}
         header={
           <>
             {header}
@@ -59,13 +62,13 @@ const QuestionList = ({ job, header }) => {
           </>
         }
         emptyState={
-          <RowGroup>
-            <ListRow
-              icon="chatbubbles"
-              title={t(`questions.empty.${job.isActive ? 'title' : 'closedTitle'}`)}
-              subtitle={t(`questions.empty.message.${job.isActive ? role : 'closed'}`)}
-            />
-          </RowGroup>
+          isAdmin ? (
+            <EmptyState icon="chatbubbles-outline" title={emptyTitle} message={emptyMessage} />
+          ) : (
+            <RowGroup>
+              <ListRow icon="chatbubbles" title={emptyTitle} subtitle={emptyMessage} />
+            </RowGroup>
+          )
         }
       />
       {isAsking && <AskSheet jobId={job.id} onClose={() => setIsAsking(false)} />}

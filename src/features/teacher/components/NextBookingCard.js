@@ -7,10 +7,11 @@ import { StyleSheet } from 'react-native';
 
 import Text from '../../../common/components/Text';
 import Touchable from '../../../common/components/Touchable';
+import { addNoBreakSpaces } from '../../../common/utils/addNoBreakSpaces';
 import { getDayDifference, getZonedDate } from '../../../common/utils/dates';
 import { formatDuration, formatRelativeDate } from '../../../common/utils/formatters';
 import { brandColors, radius, spacing } from '../../../theme';
-import { formatSchedule, joinDetails } from '../../jobs/jobLabels';
+import { formatSchedule } from '../../jobs/jobLabels';
 import { getSchedule, getUnfinishedShifts } from '../shifts';
 import AddToCalendarButton from './AddToCalendarButton';
 import ContactButtons from './ContactButtons';
@@ -57,9 +58,10 @@ const NextBookingCard = ({ job, currentTime }) => {
         <Text style={styles.text}>
           {t('jobs.dayWithDetail', {
             day: formatRelativeDate(workDate, today),
-            detail: joinDetails(formatSchedule(getSchedule(job, shifts)), job.ageGroup),
+            detail: addNoBreakSpaces(formatSchedule(getSchedule(job, shifts))),
           })}
         </Text>
+        <Text style={styles.text}>{job.ageGroup}</Text>
       </Touchable>
       <ContactButtons job={job} size="compact" />
       <AddToCalendarButton key={job.id} job={job} size="compact" />

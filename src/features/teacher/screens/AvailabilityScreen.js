@@ -11,6 +11,7 @@ import { formatDate } from '../../../common/utils/formatters';
 import { showToast } from '../../../common/utils/toast';
 import { createToggleOverride } from '../availability';
 import AvailabilityCalendar from '../components/AvailabilityCalendar';
+import AvailabilitySkeleton from '../components/AvailabilitySkeleton';
 import AwayRanges from '../components/AwayRanges';
 import { useAvailability, useSetOverrides, useSetUsualDays } from '../hooks/useAvailability';
 
@@ -37,7 +38,7 @@ const AvailabilityScreen = () => {
       header={<NavigationHeader title={t('availability.title')} />}
       onRefresh={() => query.refetch({ throwOnError: true })}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<AvailabilitySkeleton />}>
         {(availability) => (
           <>
             <OfflineNotice message={t('availability.offline')} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import NavigationHeader from '../../../common/components/NavigationHeader';
 import QueryState from '../../../common/components/QueryState';
 import Screen from '../../../common/components/Screen';
-import SkeletonList from '../../../common/components/SkeletonList';
+import SkeletonRows from '../../../common/components/SkeletonRows';
 import JobUnavailable from '../../jobs/components/JobUnavailable';
 import { useJob } from '../../jobs/hooks/useJob';
 import { useWatchedJobs } from '../../notifications/hooks/useWatchedJobs';
@@ -32,7 +32,7 @@ const JobScreen = ({ route }) => {
       isScrollable={!query.data}
       footer={query.data && <JobActions job={query.data} />}
     >
-      <QueryState query={query} skeleton={<SkeletonList count={2} />}>
+      <QueryState query={query} skeleton={<SkeletonRows count={3} />}>
         {(job) => <QuestionList job={job} header={<JobDetails job={job} />} />}
       </QueryState>
     </Screen>

@@ -10,6 +10,7 @@ import SearchField from '../../../common/components/SearchField';
 import TabHeader from '../../../common/components/TabHeader';
 import { useDebouncedValue } from '../../../common/hooks/useDebouncedValue';
 import { useRefetchOnFocus } from '../../../common/hooks/useRefetchOnFocus';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { usePeople } from '../hooks/useVerificationQueries';
 
 const LISTS_KEY = verificationKeys.lists();
@@ -44,6 +45,7 @@ const PeopleSearch = ({ eyebrow, title, filters, filterChips, renderItem, emptyS
             placeholder={t('verifier.search.placeholder')}
             value={searchText}
             maxLength={MAX_QUERY_LENGTH}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             onChangeText={setSearchText}
           />
         </TabHeader>

@@ -33,7 +33,7 @@ const PoliceVetForm = ({ title, review, check, decision, onRecord }) => {
   return (
     <>
       {!isUploadMissing && (
-        <Columns>
+        <Columns minColumnWidth={150}>
           <TextField
             {...getTextFieldProps(formik, 'vetReference')}
             label={t('verifier.checks.reference')}

@@ -28,7 +28,8 @@ const formatDisabledReason = ({ checks, unpassedCheckKinds }, action) => {
 
 const ReviewFooter = ({ review, decision, error, onAction }) => {
   const { t } = useTranslation();
-  const isDisabled = !useIsOnline() || decision.isPending;
+  const isOnline = useIsOnline();
+  const isDisabled = !isOnline || decision.isPending;
   const { mainAction, destructiveAction } = arrangeActions(review);
   const isVerifying = isVerifyingAction(mainAction);
   const disabledReason = isVerifying && formatDisabledReason(review, mainAction);
@@ -42,7 +43,7 @@ const ReviewFooter = ({ review, decision, error, onAction }) => {
   return (
     <>
       {error && <Notice tone="danger" message={formatDecisionError(error)} />}
-      {disabledReason && !error && <Notice tone="warning" message={disabledReason} />}
+      {isOnline && disabledReason && !error && <Notice tone="warning" message={disabledReason} />}
       <OfflineNotice />
       <ButtonRow
         leading={

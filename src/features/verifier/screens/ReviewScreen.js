@@ -4,6 +4,7 @@ import EmptyState from '../../../common/components/EmptyState';
 import NavigationHeader from '../../../common/components/NavigationHeader';
 import QueryState from '../../../common/components/QueryState';
 import Screen from '../../../common/components/Screen';
+import SkeletonRows from '../../../common/components/SkeletonRows';
 import ReviewContent from '../components/ReviewContent';
 import { useReview } from '../hooks/useVerificationQueries';
 
@@ -33,7 +34,7 @@ const ReviewScreen = ({ navigation, route }) => {
     />
   ) : (
     <Screen header={header}>
-      <QueryState query={reviewQuery} />
+      <QueryState query={reviewQuery} skeleton={<SkeletonRows />} />
     </Screen>
   );
 };
