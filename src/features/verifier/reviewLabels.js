@@ -5,12 +5,12 @@ import { formatLocality, formatOrganisationType } from '../account/profileLabels
 import { formatSector } from '../jobs/jobLabels';
 
 /** "Qualified teacher" */
-export const formatQualification = (isQualified) =>
+export const formatTeacherQualification = (isQualified) =>
   i18n.t(isQualified ? 'verifier.qualified' : 'verifier.unqualified');
 
 const VALUE_FORMATTERS = {
   phone: formatPhone,
-  qualified: formatQualification,
+  qualified: formatTeacherQualification,
   sectors: (sectors) => sectors.map(formatSector).join(', '),
   area: ({ localityName, region }) => formatLocality(localityName, region),
   organisationType: formatOrganisationType,

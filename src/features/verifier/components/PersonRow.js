@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Avatar from '../../../common/components/Avatar';
 import ListRow from '../../../common/components/ListRow';
 import { joinDetails } from '../../jobs/jobLabels';
-import { formatQualification } from '../reviewLabels';
+import { formatTeacherQualification } from '../reviewLabels';
 
 const PersonRow = ({ person, detail, badge, children }) => {
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ const PersonRow = ({ person, detail, badge, children }) => {
       leading={<Avatar name={person.displayName} />}
       title={person.displayName}
       subtitle={joinDetails(
-        person.organisationName ?? formatQualification(person.qualified),
+        person.organisationName ?? formatTeacherQualification(person.qualified),
         detail,
       )}
       trailing={badge}

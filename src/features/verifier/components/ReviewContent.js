@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../common/components/Notice';
 import Screen from '../../../common/components/Screen';
 import { showToast } from '../../../common/utils/toast';
+import DiscardGuard from '../../account/components/DiscardGuard';
 import { isStaleReviewError, useDecision } from '../hooks/useDecision';
 import { getActionKey, getOrganisationFields, getPersonFields } from '../reviewLabels';
 import ChangesCard from './ChangesCard';
@@ -31,7 +32,13 @@ const ReviewContent = ({ header, review, onRefresh }) => {
   const [failureToConfirm, setFailureToConfirm] = useState(null);
   // Held here, so that the note outlives its sheet.
   const [unsentNote, setUnsentNote] = useState('');
+  const [hasReviewEnded, setHasReviewEnded] = useState(false);
   const isSheetOpen = noteAction !== null || failureToConfirm !== null;
+
+  // An effect, because `DiscardGuard` must render without the note before the screen can close.
+  useEffect(() => {
+    if (hasReviewEnded) navigation.goBack();
+  }, [hasReviewEnded, navigation]);
 
   const closeSheets = () => {
     setNoteAction(null);
@@ -53,7 +60,7 @@ const ReviewContent = ({ header, review, onRefresh }) => {
         message: t(`${getActionKey(review, action)}.done`, { name: review.displayName }),
       });
       setUnsentNote('');
-      if (ACTIONS_THAT_END_REVIEW.includes(action)) navigation.goBack();
+      setHasReviewEnded(ACTIONS_THAT_END_REVIEW.includes(action));
     });
 
   const startAction = (action) => {
@@ -127,6 +134,7 @@ const ReviewContent = ({ header, review, onRefresh }) => {
         onConfirm={() => sendDecision(failureToConfirm)}
         onClose={closeSheets}
       />
+      <DiscardGuard hasChanges={unsentNote.trim() !== ''} />
     </Screen>
   );
 };

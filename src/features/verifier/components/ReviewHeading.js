@@ -7,7 +7,7 @@ import UserStatusBadge from '../../../common/components/UserStatusBadge';
 import { useIsLargeText } from '../../../common/hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../jobs/jobLabels';
-import { formatQualification } from '../reviewLabels';
+import { formatTeacherQualification } from '../reviewLabels';
 
 const ReviewHeading = ({ review: { displayName, status, teacher, admin } }) => {
   const isStacked = useIsLargeText();
@@ -21,7 +21,7 @@ const ReviewHeading = ({ review: { displayName, status, teacher, admin } }) => {
         </Text>
         <Text variant="secondary" color="textMuted">
           {teacher
-            ? joinDetails(formatQualification(teacher.qualified), teacher.localityName)
+            ? joinDetails(formatTeacherQualification(teacher.qualified), teacher.localityName)
             : joinDetails(admin.jobTitle, admin.organisation.name)}
         </Text>
         {status !== 'pending' && (

@@ -106,6 +106,24 @@ describe('a note', () => {
     ]);
   });
 
+  it('returns to the list once it is sent with a rejection', async () => {
+    apiMock.onPost(`${REVIEW_URL}/reject`).reply(200, createReview({ status: 'rejected' }));
+    const { getCurrentRoute } = await renderReview();
+
+    await rejectWithNote();
+
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
+  it('is not discarded without a confirmation', async () => {
+    await renderReview();
+    await submitNote({ openWith: 'Reject', confirmWith: 'Close' });
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+
   it('is required to reject', async () => {
     await renderReview();
 
