@@ -8,7 +8,7 @@ import { OrganisationsService } from '../organisations/organisations.service.js'
 import { Queue } from '../tasks/queues.js';
 import { TasksService } from '../tasks/tasks.service.js';
 import { JobEventsService } from './job-events.service.js';
-import { isJobOpen } from './job-state.js';
+import { isJobActive } from './job-state.js';
 import { JobsRepository } from './jobs.repository.js';
 import { ShiftsRepository } from './shifts.repository.js';
 import { ShortlistRepository } from './shortlist.repository.js';
@@ -87,11 +87,12 @@ export class JobMatchingService {
     );
   }
 
+  /** Also runs for a job filled meanwhile, so that Alerts do not depend on the queue's delay. */
   announceJob(jobId) {
     return this.database.runInTransaction(async () => {
       const now = this.clock.getCurrentTime();
       const job = await this.jobsRepository.findJob(jobId);
-      if (!isJobOpen(job, now)) {
+      if (!isJobActive(job, now)) {
         return;
       }
       const criteria = await this.#getCriteria(job);
@@ -107,11 +108,12 @@ export class JobMatchingService {
 
   async #getCriteria(job) {
     const organisation = await this.organisationsService.getOrganisation(job.organisationId);
-    const shifts = await this.shiftsRepository.listShifts([job.id], this.clock.getCurrentTime());
+    const now = this.clock.getCurrentTime();
+    const shifts = await this.shiftsRepository.listShifts([job.id], now);
     return createCriteria(
       organisation,
       job,
-      shifts.filter(({ isOpen }) => isOpen),
+      shifts.filter(({ endsAt }) => endsAt > now),
     );
   }
 }

@@ -64,7 +64,11 @@ export class DeliveryService {
    * soon as it is sent, so a retry sends only what is still outstanding.
    */
   async deliverNotifications(notificationIds) {
-    const pushes = (await this.#listStillTrue(notificationIds)).filter(needsPush);
+    const contexts = await this.#listStillTrue(notificationIds);
+    if (contexts.length === 0) {
+      return;
+    }
+    const pushes = contexts.filter(needsPush);
     const pushOutcomes = await Promise.all(pushes.map((context) => this.#sendPush(context)));
     await this.#saveDeliveries('push', pushOutcomes);
 

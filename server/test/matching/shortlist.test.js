@@ -179,3 +179,25 @@ describe('rebuilding the shortlist', () => {
     expect(await listNotificationKinds(newTeacher)).toEqual(['new_job']);
   });
 });
+
+describe('a job that is filled before its announcement runs', () => {
+  async function announceFilledJob() {
+    const admin = await createAdmin();
+    const otherTeacher = await createTeacher();
+    await bookTeacher(admin, await publishJob(admin), await createTeacher());
+    await runQueuedTasks();
+    return otherTeacher;
+  }
+
+  it("is still recorded in the other matches' alerts", async () => {
+    const otherTeacher = await announceFilledJob();
+
+    expect(await listNotificationKinds(otherTeacher)).toEqual(['new_job']);
+  });
+
+  it('is not emailed to them', async () => {
+    const otherTeacher = await announceFilledJob();
+
+    expect(server.mailCatcher.listMessagesTo(otherTeacher.email)).toEqual([]);
+  });
+});
