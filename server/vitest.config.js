@@ -12,6 +12,9 @@ export default defineConfig({
     globalSetup: 'test/support/global-setup.js',
     // Far from New Zealand and with its own daylight saving, to expose any use of local time.
     env: { TZ: 'America/Los_Angeles' },
+    // Loading Nest takes seconds, so a worker loads it once. Each file still has its own database.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },

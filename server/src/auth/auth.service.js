@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import crypto from 'node:crypto';
 
 import { Dependencies, Injectable } from '@nestjs/common';
 
@@ -12,7 +12,7 @@ import { UsersService } from '../users/users.service.js';
 import { ChallengesService, CODE_LIFETIME_MINUTES } from './challenges.service.js';
 import { SessionsService } from './sessions.service.js';
 
-const generateCode = () => String(randomInt(1_000_000)).padStart(6, '0');
+const generateCode = () => String(crypto.randomInt(1_000_000)).padStart(6, '0');
 
 const composeCodeEmail = (to, code) => ({
   to,

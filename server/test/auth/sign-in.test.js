@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import crypto from 'node:crypto';
 
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -10,11 +10,6 @@ import { createTeacher } from '../support/people.js';
 import { setUpServer } from '../support/set-up-server.js';
 import { runScheduledTask } from '../support/tasks.js';
 import { server } from '../support/test-server.js';
-
-vi.mock('node:crypto', async (importOriginal) => {
-  const original = await importOriginal();
-  return { ...original, randomInt: vi.fn(original.randomInt) };
-});
 
 setUpServer();
 
@@ -59,7 +54,7 @@ describe('requesting a code', () => {
   });
 
   it('keeps the leading zero of a code', async () => {
-    randomInt.mockReturnValueOnce(12_345);
+    vi.spyOn(crypto, 'randomInt').mockReturnValueOnce(12_345);
 
     expect(await requestCode()).toBe('012345');
   });
@@ -166,7 +161,7 @@ describe('verifying a code', () => {
   });
 
   it('refuses a code that a new one has replaced', async () => {
-    randomInt.mockReturnValueOnce(111_111).mockReturnValueOnce(222_222);
+    vi.spyOn(crypto, 'randomInt').mockReturnValueOnce(111_111).mockReturnValueOnce(222_222);
     await requestCode();
     await requestCode();
 
