@@ -1,7 +1,7 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, useTheme } from '../../theme';
@@ -42,6 +42,7 @@ const Container = ({ children }) => (
 const SheetModal = ({ onClose, children }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const modalRef = useRef(null);
   const navigation = useContext(NavigationContext);
   const registerSheet = useContext(RegisterSheetContext);
@@ -85,7 +86,9 @@ const SheetModal = ({ onClose, children }) => {
       ref={modalRef}
       onDismiss={() => setIsDismissed(true)}
       stackBehavior="push"
-      topInset={insets.top + spacing.xxl}
+      topInset={insets.top}
+      // After a resize, the library ignores a move to position 0, so the sheet stops short of it.
+      maxDynamicContentSize={height - insets.top - spacing.xxl}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       accessible={false}
