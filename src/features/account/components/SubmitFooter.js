@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import Button from '../../../common/components/Button';
+import FieldErrorsNotice from '../../../common/components/FieldErrorsNotice';
 import Notice from '../../../common/components/Notice';
 import OfflineNotice from '../../../common/components/OfflineNotice';
 import Text from '../../../common/components/Text';
@@ -13,7 +14,6 @@ const SubmitFooter = ({ formik, label, errorMessage, isLoading, isLocal = false 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isUploading = useIsUploading();
-  // The invalid field can be scrolled out of view.
   const hasFieldErrors = formik.submitCount > 0 && !formik.isValid;
 
   const submitForm = () => {
@@ -25,9 +25,10 @@ const SubmitFooter = ({ formik, label, errorMessage, isLoading, isLocal = false 
     <>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {!isLocal && <OfflineNotice />}
-      {(isUploading || hasFieldErrors) && (
-        <Text variant="label" color={isUploading ? 'textMuted' : 'danger'} align="center">
-          {t(isUploading ? 'account.form.uploading' : 'account.form.hasErrors')}
+      {hasFieldErrors && !isUploading && <FieldErrorsNotice />}
+      {isUploading && (
+        <Text variant="label" color="textMuted" align="center">
+          {t('account.form.uploading')}
         </Text>
       )}
       <Button

@@ -9,10 +9,12 @@ import ListRow from '../../../common/components/ListRow';
 import Text from '../../../common/components/Text';
 import UserStatusBadge from '../../../common/components/UserStatusBadge';
 import { useCurrentUser } from '../../../common/hooks/useCurrentUser';
+import { useIsLargeText } from '../../../common/hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 
 const TeamMemberRow = ({ member, onRemove }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isCurrentUser = useCurrentUser().id === member.id;
 
   return (
@@ -31,7 +33,12 @@ const TeamMemberRow = ({ member, onRemove }) => {
         )
       }
     >
-      <Text variant="secondary" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+      <Text
+        variant="secondary"
+        color="textMuted"
+        numberOfLines={isLargeText ? undefined : 1}
+        ellipsizeMode="middle"
+      >
         {member.email}
       </Text>
       <BadgeRow style={styles.badges}>

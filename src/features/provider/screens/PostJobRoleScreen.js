@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import Button from '../../../common/components/Button';
 import ChipGroup from '../../../common/components/ChipGroup';
+import FieldErrorsNotice from '../../../common/components/FieldErrorsNotice';
 import RowGroup from '../../../common/components/RowGroup';
 import SwitchRow from '../../../common/components/SwitchRow';
 import TextField from '../../../common/components/TextField';
@@ -43,8 +44,15 @@ const PostJobRoleScreen = ({ navigation }) => {
     navigation.navigate('PostJobReview');
   };
 
+  const footer = (
+    <>
+      {Object.keys(touched).some((name) => errors[name]) && <FieldErrorsNotice />}
+      <Button label={t('postJob.next')} onPress={openNextStep} />
+    </>
+  );
+
   return (
-    <PostJobLayout step="role" footer={<Button label={t('postJob.next')} onPress={openNextStep} />}>
+    <PostJobLayout step="role" footer={footer}>
       <ChipGroup
         label={t('postJob.role.sector')}
         options={SECTORS.map((sector) => ({ value: sector, label: formatSector(sector) }))}

@@ -45,6 +45,15 @@ describe('PostJobRoleScreen', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter the age group or class.');
   });
 
+  it('points to an invalid field from beside Next', async () => {
+    await openRoleStep();
+    await pressControl('radio', 'Other');
+
+    await pressButton('Next');
+
+    expect(screen.getByText('Check the highlighted details above.')).toBeOnTheScreen();
+  });
+
   it('keeps typed notes across a restart', async () => {
     const { services } = await openRoleStep();
     await userEvent.paste(screen.getByLabelText('Notes (optional)'), 'Bring a sun hat.');
