@@ -156,7 +156,13 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['scripts/**', 'dev/scripts/**', 'server/{dev,benchmarks}/**', 'server/src/commands/**'],
+    files: [
+      'scripts/**',
+      'dev/scripts/**',
+      'e2e/benchmarks/**',
+      'server/{dev,benchmarks}/**',
+      'server/src/commands/**',
+    ],
     rules: { 'no-console': 'off' },
   },
 ]);
