@@ -8,7 +8,7 @@ import { renderHtml, renderText } from './layout.js';
 const SMTP_TIMEOUT_MS = 10_000;
 
 // One for each worker that sends email, so that a message never waits behind another in the pool.
-const SMTP_CONNECTION_COUNT = 16;
+const SMTP_CONNECTION_COUNT = 20;
 
 const MESSAGE_COMMANDS = ['RCPT TO', 'DATA'];
 

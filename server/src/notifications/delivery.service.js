@@ -99,6 +99,9 @@ export class DeliveryService {
 
   async #sendPush(context) {
     const { id, kind, jobId, pushTokens } = context;
+    if (pushTokens.length === 0) {
+      return { notificationId: id, status: 'failed' };
+    }
     const { title, body } = composeAlert(context);
     const data = { notificationId: id, kind, ...(jobId && { jobId }) };
     const status = await Promise.any(
@@ -130,9 +133,7 @@ export class DeliveryService {
   async #saveDeliveries(channel, outcomes) {
     if (outcomes.length > 0) {
       const sentAt = this.clock.getCurrentTime();
-      await this.notificationsRepository.saveDeliveries(
-        outcomes.map((outcome) => ({ ...outcome, channel, sentAt })),
-      );
+      await this.notificationsRepository.saveDeliveries(channel, outcomes, sentAt);
     }
   }
 }

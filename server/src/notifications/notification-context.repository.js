@@ -1,12 +1,7 @@
 import { and, count, eq, getTableColumns, isNull, ne, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import {
-  computeDistanceKm,
-  getVisibleName,
-  isAnyOf,
-  isHiddenByBlock,
-} from '../database/expressions.js';
+import { computeDistanceKm, getVisibleName, isHiddenByBlock } from '../database/expressions.js';
 import { Keyset } from '../database/keyset.js';
 import { Repository } from '../database/repository.js';
 import {
@@ -66,6 +61,9 @@ const getFinalDeliveryStatus = (channel) => sql`(
 
 /** Reads notifications together with the records that their text is composed from. */
 export class NotificationContextRepository extends Repository {
+  // Built and planned once, since it runs twice for every batch. It joins no transaction.
+  #deliveryQuery = this.#prepareDeliveryQuery();
+
   listForUser(userId, page) {
     const query = this.#selectContexts({ sortKey: newestFirst.sortKey });
     return newestFirst.fetchPage(query, and(eq(notifications.userId, userId), isVisible), page);
@@ -82,6 +80,11 @@ export class NotificationContextRepository extends Repository {
 
   /** `pushStatus` and `emailStatus` are null while that channel can still be tried. */
   listForDelivery(notificationIds) {
+    return this.#deliveryQuery.execute({ notificationIds });
+  }
+
+  #prepareDeliveryQuery() {
+    const ids = sql`${sql.placeholder('notificationIds')}::uuid[]`;
     return this.#selectContexts({
       pushStatus: getFinalDeliveryStatus('push'),
       emailStatus: getFinalDeliveryStatus('email'),
@@ -89,10 +92,9 @@ export class NotificationContextRepository extends Repository {
         select push_token from ${sessions} where user_id = ${users.id} and push_token is not null
       )`,
     })
-      .where(
-        and(isAnyOf(notifications.id, notificationIds), ne(users.status, 'deleted'), isVisible),
-      )
-      .orderBy(sql`array_position(${sql.param(notificationIds)}::uuid[], ${notifications.id})`);
+      .where(and(sql`${notifications.id} = any(${ids})`, ne(users.status, 'deleted'), isVisible))
+      .orderBy(sql`array_position(${ids}, ${notifications.id})`)
+      .prepare('list_for_delivery');
   }
 
   #selectContexts(extraFields) {

@@ -62,17 +62,15 @@ export class NotificationsRepository extends Repository {
       .orderBy(deliveries.channel);
   }
 
-  async saveDeliveries(rows) {
-    await this.orm
-      .insert(deliveries)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: [deliveries.notificationId, deliveries.channel],
-        set: {
-          status: sql`excluded.status`,
-          isRetryable: sql`excluded.is_retryable`,
-          sentAt: sql`excluded.sent_at`,
-        },
-      });
+  /** Runs once for every email, so it is plain SQL: the query builder would take longer than it. */
+  async saveDeliveries(channel, outcomes, sentAt) {
+    await this.orm.execute(sql`
+      insert into deliveries (notification_id, channel, status, is_retryable, sent_at)
+      select "notificationId", ${channel}, status, "isRetryable" is true, ${sentAt}
+      from json_to_recordset(${JSON.stringify(outcomes)})
+        outcome("notificationId" uuid, status delivery_status, "isRetryable" boolean)
+      on conflict (notification_id, channel) do update
+      set status = excluded.status, is_retryable = excluded.is_retryable, sent_at = excluded.sent_at
+    `);
   }
 }

@@ -29,7 +29,7 @@ const defineScheduledQueue = (name, cron) => ({
 export const Queue = {
   ANNOUNCE_JOB: defineQueue('announce-job', 2),
   DELIVER_PRIORITY: defineQueue('deliver-priority', 7),
-  DELIVER_BULK: defineQueue('deliver-bulk', 8),
+  DELIVER_BULK: defineQueue('deliver-bulk', 12),
   SEND_TEAM_INVITATION: defineQueue('send-team-invitation', 1),
   SEND_JOB_REMINDERS: defineScheduledQueue('send-job-reminders', '* * * * *'),
   COMPLETE_JOBS: defineScheduledQueue('complete-jobs', '*/5 * * * *'),

@@ -20,7 +20,11 @@ const policeVetDate = selectFromChecks(
   sql`checked_at`,
   sql`kind = 'police_vet' and result = 'pass' and not is_replacement`,
 );
-const hasRenewalUpload = sql`exists ${selectFromChecks(sql`id`, sql`kind = 'police_vet' and is_replacement`)}`;
+// A count, because PostgreSQL plans `exists` here as a scan of the whole table.
+const hasRenewalUpload = selectFromChecks(
+  sql`count(*) > 0`,
+  sql`kind = 'police_vet' and is_replacement`,
+);
 
 const longestWaitFirst = new Keyset('asc', [users.submittedAt, users.id]);
 // An uploaded renewal has no date yet, and so sorts before every vet that is merely due.
