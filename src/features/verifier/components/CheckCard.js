@@ -39,7 +39,7 @@ const PoliceVetValidity = ({ review, check }) => {
 };
 
 /** A decided check starts collapsed. One that has a replacement can be opened but not changed. */
-const CheckCard = ({ review, check, decision, onRecord }) => {
+const CheckCard = ({ review, check, decision, onRecord, onDirtyChange }) => {
   const { t } = useTranslation();
   const { kind, result, isReplacement, file } = check;
   const [wasExpanded, setWasExpanded] = useState(result === 'pending');
@@ -87,6 +87,7 @@ const CheckCard = ({ review, check, decision, onRecord }) => {
           check={check}
           decision={decision}
           onRecord={onRecord}
+          onDirtyChange={onDirtyChange}
         />
       )}
       {validity}

@@ -83,6 +83,27 @@ describe('a police vet', () => {
     ]);
   });
 
+  it('with an unsaved reference asks before the screen closes', async () => {
+    await renderCheck('police_vet');
+    await userEvent.paste(screen.getByLabelText('Reference'), '26-04817');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+
+  it('lets the screen close once its date is saved', async () => {
+    const savedCheck = createReviewCheck('police_vet', { result: 'fail', checkedAt: '2026-08-12' });
+    apiMock.onPut().reply(200, createReview({ checks: [savedCheck] }));
+    const { getCurrentRoute } = await renderCheck('police_vet');
+    await pickValue('Date of result', '2026-08-12');
+    await pressControl('radio', 'Fail Police vetting');
+
+    await pressButton('Back');
+
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
   it('needs the date of its result to pass', async () => {
     await renderCheck('police_vet');
 

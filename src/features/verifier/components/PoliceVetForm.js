@@ -1,4 +1,5 @@
 import { useFormik } from 'formik';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../common/components/Button';
@@ -12,7 +13,7 @@ import { getFieldError, getTextFieldProps } from '../../../common/utils/forms';
 import { createPoliceVetSchema, MAX_REFERENCE_LENGTH } from '../verifierSchemas';
 import CheckResultChips from './CheckResultChips';
 
-const PoliceVetForm = ({ title, review, check, decision, onRecord }) => {
+const PoliceVetForm = ({ title, review, check, decision, onRecord, onDirtyChange }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const today = useToday();
@@ -25,6 +26,11 @@ const PoliceVetForm = ({ title, review, check, decision, onRecord }) => {
     validationSchema: createPoliceVetSchema({ hasFile }),
     onSubmit: (values) => onRecord({ ...values, result: 'pass' }),
   });
+
+  useEffect(() => {
+    onDirtyChange(formik.dirty);
+    return () => onDirtyChange(false);
+  }, [formik.dirty, onDirtyChange]);
 
   // Only a pass is validated: an unreadable or wrong document has no date to enter.
   const recordResult = ({ result }) =>

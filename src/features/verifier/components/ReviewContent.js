@@ -32,6 +32,7 @@ const ReviewContent = ({ header, review, onRefresh }) => {
   const [failureToConfirm, setFailureToConfirm] = useState(null);
   // Held here, so that the note outlives its sheet.
   const [unsentNote, setUnsentNote] = useState('');
+  const [isPoliceVetDirty, setIsPoliceVetDirty] = useState(false);
   const [hasReviewEnded, setHasReviewEnded] = useState(false);
   const isSheetOpen = noteAction !== null || failureToConfirm !== null;
 
@@ -106,6 +107,7 @@ const ReviewContent = ({ header, review, onRefresh }) => {
           check={check}
           decision={decision}
           onRecord={(outcome) => recordCheck(check, outcome)}
+          onDirtyChange={setIsPoliceVetDirty}
         />
       ))}
       {review.admin && (
@@ -134,7 +136,7 @@ const ReviewContent = ({ header, review, onRefresh }) => {
         onConfirm={() => sendDecision(failureToConfirm)}
         onClose={closeSheets}
       />
-      <DiscardGuard hasChanges={unsentNote.trim() !== ''} />
+      <DiscardGuard hasChanges={isPoliceVetDirty || unsentNote.trim() !== ''} />
     </Screen>
   );
 };

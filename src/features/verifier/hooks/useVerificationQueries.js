@@ -4,13 +4,21 @@ import { verificationKeys } from '../../../api/queryKeys';
 import { usePagedQuery } from '../../../api/usePagedQuery';
 import { verificationApi } from '../api/verificationApi';
 
+// No realtime event announces a new applicant.
+const LIST_REFETCH_INTERVAL_MS = 30_000;
+
 export const useQueueCounts = () =>
-  useQuery({ queryKey: verificationKeys.counts(), queryFn: verificationApi.countQueues });
+  useQuery({
+    queryKey: verificationKeys.counts(),
+    queryFn: verificationApi.countQueues,
+    refetchInterval: LIST_REFETCH_INTERVAL_MS,
+  });
 
 export const usePeople = (filters) =>
   usePagedQuery({
     queryKey: verificationKeys.list(filters),
     fetchPage: ({ cursor }) => verificationApi.listPeople({ ...filters, cursor }),
+    refetchInterval: LIST_REFETCH_INTERVAL_MS,
   });
 
 /**

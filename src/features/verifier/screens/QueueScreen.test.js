@@ -4,6 +4,7 @@ import { apiMock, createPage } from '../../../../test/apiMock';
 import { createPerson } from '../../../../test/factories/reviews';
 import { createVerifier } from '../../../../test/factories/users';
 import { renderScreen } from '../../../../test/renderScreen';
+import { advanceTime } from '../../../../test/renderWithProviders';
 import QueueScreen from './QueueScreen';
 
 const renderQueue = (peopleByQueue) => {
@@ -50,6 +51,17 @@ it('says when nobody is waiting', async () => {
   await renderQueue({});
 
   expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+});
+
+it('shows a new applicant without a manual refresh', async () => {
+  const waiting = [];
+  await renderQueue({ waiting });
+  await screen.findByText('All caught up');
+
+  waiting.push(createPerson());
+  await advanceTime(30_000);
+
+  expect(await screen.findByRole('button', { name: /Mere Paki/ })).toBeOnTheScreen();
 });
 
 it('says when a search matches nobody', async () => {
