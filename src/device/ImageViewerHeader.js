@@ -1,9 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Touchable from '../common/components/Touchable';
+import { useWindowTopInset } from '../common/hooks/useWindowTopInset';
 import { radius, sizes, spacing } from '../theme';
 import { getColors } from '../theme/colors';
 
@@ -12,13 +12,13 @@ export const viewerColors = getColors('dark', null);
 
 const ImageViewerHeader = ({ onClose }) => {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const topInset = useWindowTopInset();
 
   return (
     <Touchable
       aria-label={t('device.closeImage')}
       onPress={onClose}
-      style={[styles.closeButton, { marginTop: insets.top + spacing.sm }]}
+      style={[styles.closeButton, { marginTop: topInset + spacing.sm }]}
     >
       <Ionicons aria-hidden name="close" size={24} color={viewerColors.text} />
     </Touchable>

@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useTheme } from '../../theme';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { ConsumedTopInsetContext } from '../hooks/useWindowTopInset';
 import OfflineBanner from './OfflineBanner';
 
 /** While offline, shows the banner above `children`. It consumes their top safe-area inset. */
@@ -11,9 +12,10 @@ const OfflineLayout = ({ children }) => {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
+  const consumedTopInset = isOnline ? 0 : insets.top;
   const contentInsets = useMemo(
-    () => (isOnline ? insets : { ...insets, top: 0 }),
-    [insets, isOnline],
+    () => ({ ...insets, top: insets.top - consumedTopInset }),
+    [consumedTopInset, insets],
   );
 
   return (
@@ -24,7 +26,9 @@ const OfflineLayout = ({ children }) => {
         </View>
       )}
       <SafeAreaInsetsContext value={contentInsets}>
-        <View style={styles.layout}>{children}</View>
+        <ConsumedTopInsetContext value={consumedTopInset}>
+          <View style={styles.layout}>{children}</View>
+        </ConsumedTopInsetContext>
       </SafeAreaInsetsContext>
     </View>
   );

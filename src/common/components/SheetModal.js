@@ -1,11 +1,11 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, useTheme } from '../../theme';
-import { RegisterSheetContext } from './SheetProvider';
+import { RegisterSheetContext, SheetHostHeightContext } from './SheetProvider';
 
 // The library's own background and handle are announced as sliders named "Bottom Sheet".
 const Background = ({ style }) => <View style={[style, styles.background]} />;
@@ -42,7 +42,7 @@ const Container = ({ children }) => (
 const SheetModal = ({ onClose, children }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const hostHeight = useContext(SheetHostHeightContext);
   const modalRef = useRef(null);
   const navigation = useContext(NavigationContext);
   const registerSheet = useContext(RegisterSheetContext);
@@ -88,7 +88,7 @@ const SheetModal = ({ onClose, children }) => {
       stackBehavior="push"
       topInset={insets.top}
       // After a resize, the library ignores a move to position 0, so the sheet stops short of it.
-      maxDynamicContentSize={height - insets.top - spacing.xxl}
+      maxDynamicContentSize={hostHeight - insets.top - spacing.xxl}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       accessible={false}
