@@ -38,16 +38,19 @@ describe('StatusNavigator', () => {
     expect(await screen.findByText('Sent 2 Feb 2027')).toBeOnTheScreen();
   });
 
-  it('leads from a missing police vet to its upload', async () => {
-    const checks = [createOwnCheck({ kind: 'police_vet', file: null })];
-    await renderApp({ user: createTeacher({ status: 'pending', checks }) });
+  it.each(['Police vetting, Add document', 'Add my vetting result'])(
+    'leads from %j to the upload of a missing police vet',
+    async (buttonName) => {
+      const checks = [createOwnCheck({ kind: 'police_vet', file: null })];
+      await renderApp({ user: createTeacher({ status: 'pending', checks }) });
 
-    await pressButton('Police vetting, Add document');
+      await pressButton(buttonName);
 
-    expect(
-      await screen.findByRole('button', { name: /^Police vetting result, Add/ }),
-    ).toBeOnTheScreen();
-  });
+      expect(
+        await screen.findByRole('button', { name: /^Police vetting result, Add/ }),
+      ).toBeOnTheScreen();
+    },
+  );
 
   it('returns to Pending after resubmission', async () => {
     const pendingUser = createTeacher({ status: 'pending' });

@@ -1,11 +1,12 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { useFontScale } from '../hooks/useFontScale';
 
 /** Equal columns of fields or buttons, which stack when large text leaves them too narrow. */
 const Columns = ({ minColumnWidth = 120, children }) => {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <View style={styles.row}>

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { opacity, sizes, spacing } from '../../theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { addNoBreakSpaces } from '../utils/addNoBreakSpaces';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
 import Text from './Text';
@@ -38,11 +37,11 @@ const ListRow = ({
       <View style={[styles.body, isStacked && styles.stackedBody]}>
         <View style={isStacked ? styles.stackedText : styles.inlineText}>
           <Text variant="bodyStrong" color={isDisabled ? 'textMuted' : 'text'}>
-            {addNoBreakSpaces(title)}
+            {title}
           </Text>
           {subtitle ? (
             <Text variant="secondary" color="textMuted">
-              {addNoBreakSpaces(subtitle)}
+              {subtitle}
             </Text>
           ) : null}
           {children}

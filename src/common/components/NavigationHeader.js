@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -28,7 +28,6 @@ const NavigationHeader = ({ title, onBack, trailing }) => {
           variant="bodyStrong"
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >
           {title}

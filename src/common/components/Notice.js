@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, typography, useTheme } from '../../theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useFontScale } from '../hooks/useFontScale';
 import { TONE_ICONS } from '../utils/toneIcons';
 import Button from './Button';
 import Icon from './Icon';
@@ -14,7 +15,7 @@ const MIN_BODY_WIDTH = 200;
 /** `action` holds `Button` props. A notice with the danger `tone` is announced. */
 const Notice = ({ tone = 'accent', icon = TONE_ICONS[tone], title, message, action, style }) => {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? clsx(title, message) : null);
 

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 
 // Keeps the focused field's border and its error message visible below the caret.
@@ -26,7 +27,7 @@ const Screen = ({ header, footer, children, isScrollable = true, onRefresh }) =>
 
   return (
     <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}>
-      {header}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{header}</MaxFontScaleContext>
       {isScrollable ? (
         <KeyboardAwareScrollView
           style={styles.fill}
@@ -58,7 +59,7 @@ const Screen = ({ header, footer, children, isScrollable = true, onRefresh }) =>
             },
           ]}
         >
-          {footer}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_BAR_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import Text from './Text';
 
 /** `children`, such as a search field or filter chips, stay fixed below the title. */
@@ -9,12 +9,7 @@ const TabHeader = ({ eyebrow, title, trailing, children }) => (
     <View style={styles.titleRow}>
       <View style={styles.titles}>
         {eyebrow ? (
-          <Text
-            variant="secondary"
-            color="textMuted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <Text variant="secondary" color="textMuted" numberOfLines={2}>
             {eyebrow}
           </Text>
         ) : null}

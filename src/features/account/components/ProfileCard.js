@@ -18,14 +18,17 @@ const ProfileCard = ({ user }) => {
       <RemoteAvatar name={user.displayName} photoId={user.teacher?.photoId} size={64} />
       <View style={!isStacked && styles.body}>
         <Text variant="heading">{user.displayName}</Text>
-        <Text
-          variant="secondary"
-          color="textMuted"
-          numberOfLines={isStacked ? undefined : 1}
-          ellipsizeMode="middle"
-        >
-          {user.email}
-        </Text>
+        {/* A new verifier's `displayName` is their email address. */}
+        {user.displayName !== user.email && (
+          <Text
+            variant="secondary"
+            color="textMuted"
+            numberOfLines={isStacked ? undefined : 1}
+            ellipsizeMode="middle"
+          >
+            {user.email}
+          </Text>
+        )}
         <BadgeRow style={styles.badges}>
           <Badge
             tone="success"

@@ -15,6 +15,7 @@ const SubmitFooter = ({ formik, label, errorMessage, isLoading, isLocal = false 
   const isOnline = useIsOnline();
   const isUploading = useIsUploading();
   const hasFieldErrors = formik.submitCount > 0 && !formik.isValid;
+  const isDisabled = isUploading || (!isLocal && !isOnline);
 
   const submitForm = () => {
     Keyboard.dismiss();
@@ -25,18 +26,13 @@ const SubmitFooter = ({ formik, label, errorMessage, isLoading, isLocal = false 
     <>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {!isLocal && <OfflineNotice />}
-      {hasFieldErrors && !isUploading && <FieldErrorsNotice />}
+      {hasFieldErrors && !isDisabled && <FieldErrorsNotice />}
       {isUploading && (
         <Text variant="label" color="textMuted" align="center">
           {t('account.form.uploading')}
         </Text>
       )}
-      <Button
-        label={label}
-        isLoading={isLoading}
-        isDisabled={isUploading || (!isLocal && !isOnline)}
-        onPress={submitForm}
-      />
+      <Button label={label} isLoading={isLoading} isDisabled={isDisabled} onPress={submitForm} />
     </>
   );
 };

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import DateTile from '../../../common/components/DateTile';
 import Text from '../../../common/components/Text';
 import { useToday } from '../../../common/hooks/useToday';
-import { addNoBreakSpaces } from '../../../common/utils/addNoBreakSpaces';
 import { spacing } from '../../../theme';
 
 /** The head of a job card. Falsy `lines` are omitted. */
@@ -17,7 +16,7 @@ const JobSummary = ({ job, date = job.startDate, title, lines, trailing }) => {
         <Text variant="bodyStrong">{title}</Text>
         {lines.filter(Boolean).map((line, index) => (
           <Text key={index} variant="secondary" color="textMuted">
-            {addNoBreakSpaces(line)}
+            {line}
           </Text>
         ))}
       </View>

@@ -20,13 +20,21 @@ const PendingScreen = ({ navigation }) => {
     <Screen
       onRefresh={refreshUser}
       footer={
-        <ButtonRow trailing={<AccountButton />}>
-          <Button
-            variant="secondary"
-            label={t('account.details.title')}
-            onPress={() => navigation.navigate('Details')}
-          />
-        </ButtonRow>
+        <>
+          {hasMissingDocument && (
+            <Button
+              label={t('onboarding.pending.addDocument')}
+              onPress={() => navigation.navigate('EditDocument', { kind: 'police_vet' })}
+            />
+          )}
+          <ButtonRow trailing={<AccountButton />}>
+            <Button
+              variant="secondary"
+              label={t('account.details.title')}
+              onPress={() => navigation.navigate('Details')}
+            />
+          </ButtonRow>
+        </>
       }
     >
       <StatusHeading

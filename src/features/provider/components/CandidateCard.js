@@ -19,7 +19,9 @@ const CandidateCard = ({ entry, onSelect }) => {
       <Text variant="labelStrong" color="success">
         {t('manageJob.shortlist.score', { score: Math.round(score) })}
       </Text>
-      {t('manageJob.shortlist.distanceSuffix', { distance: formatDistance(distanceKm) })}
+      <Text variant="secondary" color="textMuted">
+        {t('manageJob.shortlist.distanceSuffix', { distance: formatDistance(distanceKm) })}
+      </Text>
     </>
   );
   const inviteButton = isInvitable(entry) && (

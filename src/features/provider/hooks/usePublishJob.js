@@ -1,6 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { jobDraftKeys, jobKeys } from '../../../api/queryKeys';
+import { showToast } from '../../../common/utils/toast';
+import i18n from '../../../i18n';
 import { postingApi } from '../api/postingApi';
 import { useJobDraft } from './useJobDraft';
 
@@ -18,6 +20,7 @@ export const usePublishJob = ({ onPublished }) => {
       clearDraft();
       queryClient.setQueryData(jobKeys.detail(job.id), job);
       queryClient.invalidateQueries({ queryKey: jobDraftKeys.defaults() });
+      showToast({ message: i18n.t('postJob.review.published') });
       onPublished(job);
     },
     onSettled: () => {

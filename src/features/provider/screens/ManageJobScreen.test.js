@@ -57,6 +57,7 @@ describe('ManageJobScreen for a filled job', () => {
     ['Didn’t turn up', true],
     ['Left early', false],
   ])('releases for %j with noShow=%s', async (causeLabel, noShow) => {
+    jest.setSystemTime(new Date('2027-02-04T09:00:00+13:00'));
     const releaseUrl = `/applications/${booking.id}/release`;
     apiMock.onPost(releaseUrl).reply(200, createApplication({ state: 'withdrawn' }));
     await renderManageJob({ job: filledJob });
@@ -66,6 +67,15 @@ describe('ManageJobScreen for a filled job', () => {
     await pressButton('Release and reopen');
 
     expect(getRequests('post', releaseUrl)).toMatchObject([{ body: { noShow } }]);
+  });
+
+  it('does not ask what happened for a release before the shift starts', async () => {
+    await renderManageJob({ job: filledJob });
+
+    await selectMenuAction(/Release reliever/);
+
+    expect(screen.getByRole('button', { name: 'Release and reopen' })).toBeEnabled();
+    expect(screen.queryByRole('radio', { name: 'Didn’t turn up' })).not.toBeOnTheScreen();
   });
 
   it('keeps the reason for a release when its sheet is dismissed', async () => {

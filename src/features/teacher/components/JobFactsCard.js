@@ -22,8 +22,6 @@ import {
 import { getSchedule } from '../shifts';
 import FactRow from './FactRow';
 
-const NON_BREAKING_DATE_PATTERN = 'EEE\u00A0d\u00A0MMM';
-
 const JobFactsCard = ({ job }) => {
   const { t } = useTranslation();
   const today = useToday(job.timeZone);
@@ -47,9 +45,7 @@ const JobFactsCard = ({ job }) => {
       >
         {workDates.length > MAX_LISTED_DATE_COUNT && (
           <Text variant="secondary" color="textMuted">
-            {workDates
-              .map((date) => formatDate(date, { pattern: NON_BREAKING_DATE_PATTERN }))
-              .join(', ')}
+            {workDates.map((date) => formatDate(date)).join(', ')}
           </Text>
         )}
       </FactRow>

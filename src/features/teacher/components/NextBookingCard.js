@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 
 import Text from '../../../common/components/Text';
 import Touchable from '../../../common/components/Touchable';
-import { addNoBreakSpaces } from '../../../common/utils/addNoBreakSpaces';
 import { getDayDifference, getZonedDate } from '../../../common/utils/dates';
 import { formatDuration, formatRelativeDate } from '../../../common/utils/formatters';
 import { brandColors, radius, spacing } from '../../../theme';
@@ -58,7 +57,7 @@ const NextBookingCard = ({ job, currentTime }) => {
         <Text style={styles.text}>
           {t('jobs.dayWithDetail', {
             day: formatRelativeDate(workDate, today),
-            detail: addNoBreakSpaces(formatSchedule(getSchedule(job, shifts))),
+            detail: formatSchedule(getSchedule(job, shifts)),
           })}
         </Text>
         <Text style={styles.text}>{job.ageGroup}</Text>
