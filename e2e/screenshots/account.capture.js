@@ -14,6 +14,7 @@ import {
 import {
   captureFailedSubmit,
   captureInvalidForm,
+  captureLocalSheet,
   captureOffline,
   captureSheet,
   captureText,
@@ -47,7 +48,7 @@ test('teacher’s profile', async ({ openApp }) => {
   await getTextbox(page, 'Phone').fill('021 123 4567');
   await captureOffline(page, '7-account/edit-details');
   await captureFailedSubmit(page, '7-account/edit-details-error', '/me', getButton(page, 'Save'));
-  await captureSheet(page, '7-account/edit-discard-sheet', 'Back');
+  await captureLocalSheet(page, '7-account/edit-discard-sheet', 'Back');
 });
 
 test('admin’s profile, with long names', async ({ openApp }) => {

@@ -20,8 +20,8 @@ import {
 } from './support/data.js';
 import {
   captureInvalidForm,
+  captureLocalSheet,
   captureOffline,
-  captureSheet,
   captureText,
   goBack,
   tapButton,
@@ -47,12 +47,13 @@ test('teacher onboarding', async ({ openApp }) => {
 
   await openNextStep(page, 'Where and when can you work?');
   await captureStep(page, '2-joining/teacher-3-area');
+  await captureOffline(page, '2-joining/teacher-3-area');
   await getControl(page, 'searchbox', 'Home suburb').fill('mount');
   await captureText(page, '2-joining/teacher-3-area-results', /^Mount /);
   await chooseSuburb(page, 'Home suburb', 'Ponsonby');
 
   await openNextStep(page, 'Let’s get you verified');
-  await captureSheet(page, '2-joining/teacher-4-checks-source-sheet', 'Photo ID, Add');
+  await captureLocalSheet(page, '2-joining/teacher-4-checks-source-sheet', 'Photo ID, Add');
   await captureStep(page, '2-joining/teacher-4-checks', 'Submit');
   await uploadDocument(page, 'Photo ID', 'passport.pdf');
   await captureOffline(page, '2-joining/teacher-4-checks-uploaded');
@@ -105,6 +106,7 @@ test('pending and rejected', async ({ openApp }) => {
   });
   const page = await openApp(teacher);
   await captureText(page, '2-joining/status-pending', 'We’re checking your details');
+  await captureOffline(page, '2-joining/status-pending');
   await tapButton(page, 'Edit my details');
   await captureText(page, '2-joining/details', 'Our team sees your changes');
   await goBack(page);

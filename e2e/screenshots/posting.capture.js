@@ -6,8 +6,8 @@ import { captureState } from './support/captureState.js';
 import { seedDemo } from './support/data.js';
 import {
   captureInvalidForm,
+  captureLocalSheet,
   captureOffline,
-  captureSheet,
   captureText,
   goBack,
   routeApi,
@@ -38,12 +38,12 @@ test('posting a job', async ({ openApp }) => {
   await openNextStep(page, 'Ready to publish?');
   await captureText(page, '4-posting/3-review', 'match this job');
   await captureOffline(page, '4-posting/3-review');
-  await captureSheet(page, '4-posting/discard-sheet', 'Discard draft');
+  await captureLocalSheet(page, '4-posting/discard-sheet', 'Discard draft');
   await tapButton(page, 'Edit dates and hours');
   await goBack(page);
   await captureText(page, '4-posting/jobs-with-draft', 'Finish your draft');
   await getTab(page, 'Profile').tap();
-  await captureSheet(page, '7-account/sign-out-sheet', 'Sign out');
+  await captureLocalSheet(page, '7-account/sign-out-sheet', 'Sign out');
   await getTab(page, 'Jobs').tap();
 
   await tapButton(page, 'invited');
@@ -72,4 +72,5 @@ test('posting without matches or a response', async ({ openApp }) => {
   await tapButton(page, 'Include them');
   await tapButton(page, 'Publish job');
   await captureText(page, '4-posting/already-published-sheet', 'An earlier version was published');
+  await captureOffline(page, '4-posting/already-published-sheet');
 });

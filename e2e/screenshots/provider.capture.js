@@ -57,6 +57,7 @@ test('provider’s open job', async ({ openApp }) => {
   await captureOffline(page, '5-provider/jobs');
   await tapButton(page, /^Alerts/);
   await captureText(page, '5-provider/alerts', 'Mark all read');
+  await captureOffline(page, '5-provider/alerts');
   await goBack(page);
 
   await captureQueryStates(page, '5-provider/shortlist', `${jobPath}/shortlist`, async () => {
@@ -67,8 +68,10 @@ test('provider’s open job', async ({ openApp }) => {
   await captureOffline(page, '5-provider/shortlist');
   await tapButton(page, /^Mere Paki/);
   await captureText(page, '5-provider/shortlist-teacher-sheet', 'Match score');
+  await captureOffline(page, '5-provider/shortlist-teacher-sheet');
   await tapButton(getSheet(page), 'Block');
   await captureText(page, '5-provider/shortlist-block-sheet', 'Block reliever');
+  await captureOffline(page, '5-provider/shortlist-block-sheet');
   await closeSheet(page);
 
   await selectJobSection(page, 'Questions');
@@ -82,8 +85,10 @@ test('provider’s open job', async ({ openApp }) => {
   );
   await captureSheet(page, '5-provider/job-options-sheet', 'Job options');
   await captureJobOption(page, '5-provider/job-notes-sheet', 'Edit notes', 'Save notes');
+  await captureOffline(page, '5-provider/job-notes-sheet');
   await closeSheet(page);
   await captureJobOption(page, '5-provider/job-cancel-sheet', 'Cancel job', 'Cancel this job?');
+  await captureOffline(page, '5-provider/job-cancel-sheet');
   await captureFailedSubmit(
     page,
     '5-provider/job-cancel-sheet-error',
@@ -92,7 +97,7 @@ test('provider’s open job', async ({ openApp }) => {
   );
 });
 
-test('provider’s closed jobs', async ({ openApp }) => {
+test('provider’s closed jobs', async ({ openApp, setTime }) => {
   const admin = await seedDemo('Hana Walker');
   const jobs = await readItems(admin.api.get('/jobs'));
   const findJob = (state, bookingCount) =>
@@ -102,27 +107,40 @@ test('provider’s closed jobs', async ({ openApp }) => {
   await openProfileLink(page, 'Booked hours');
   await tapRadio(page, 'Custom');
   await captureText(page, '5-provider/hours', 'Share CSV');
+  await captureOffline(page, '5-provider/hours');
 
   await openJob(page, filledJob);
   await captureText(page, '5-provider/job-filled', 'is booked');
   await captureOffline(page, '5-provider/job-filled');
-  await captureJobOption(page, '5-provider/job-release-sheet', 'Release', 'What happened?');
+  await captureJobOption(page, '5-provider/job-release-sheet', 'Release', 'Release and reopen');
+  await captureOffline(page, '5-provider/job-release-sheet');
   await closeSheet(page);
   const recordPath = `/applications/${filledJob.adminView.bookings[0].id}/check-record`;
   await captureQueryStates(page, '5-provider/check-record', recordPath, () =>
     tapButton(page, 'Check record'),
   );
   await captureState(page, '5-provider/check-record');
+  await captureOffline(page, '5-provider/check-record');
 
   await openJob(page, findJob('completed', 1));
   await captureText(page, '5-provider/job-completed', 'This job is complete');
   await captureSheet(page, '5-provider/job-completed-teacher-sheet', /^(Mere Paki|Sione Fonua)/);
   await tapButton(page, 'Questions');
   await captureText(page, '5-provider/job-completed-questions', 'Nobody asked');
+  await captureOffline(page, '5-provider/job-completed-questions');
   await openJob(page, findJob('completed', 0));
   await captureText(page, '5-provider/job-not-filled', 'wasn’t filled');
   await openJob(page, findJob('cancelled', 0));
   await captureText(page, '5-provider/job-cancelled', 'was cancelled');
+
+  await setTime('2027-02-05T10:00:00+13:00');
+  await openJob(page, filledJob);
+  await captureJobOption(
+    page,
+    '5-provider/job-release-sheet-in-shift',
+    'Release',
+    'What happened?',
+  );
 });
 
 test('provider without jobs', async ({ openApp }) => {
@@ -186,10 +204,12 @@ test('provider with long names', async ({ openApp, setTime }) => {
   await captureText(page, '5-provider/jobs-long-names', 'has applied');
   await openJob(page, job);
   await captureText(page, '5-provider/applicants', 'They withdrew');
+  await captureOffline(page, '5-provider/applicants');
   await captureSheet(page, '5-provider/applicants-police-vet-sheet', /^Confirm /);
   await goBack(page);
   await openJob(page, endedJob);
   await captureText(page, '5-provider/job-ended', 'The last shift has ended');
+  await captureOffline(page, '5-provider/job-ended');
   await goBack(page);
 
   await getTab(page, 'Team').tap();

@@ -2,7 +2,7 @@ import { getButton, getTextbox } from '../support/controls.js';
 import { test } from '../support/fixtures.js';
 import { createTeacher } from '../support/server.js';
 import { enterCode, requestCode } from '../support/signIn.js';
-import { LONG_EMAIL } from './support/data.js';
+import { createApiClient, LONG_EMAIL } from './support/data.js';
 import {
   captureFailedSubmit,
   captureInvalidForm,
@@ -14,6 +14,8 @@ import {
   routeApi,
   tapButton,
 } from './support/states.js';
+
+const MAX_CODE_ATTEMPTS = 5;
 
 test('welcome and code', async ({ openApp }) => {
   const page = await openApp();
@@ -32,8 +34,18 @@ test('welcome and code', async ({ openApp }) => {
   const code = await requestCode(page, LONG_EMAIL);
   await captureText(page, '1-sign-in/code', 'Check your email');
   await captureOffline(page, '1-sign-in/code');
-  await enterCode(page, code === '482915' ? '482916' : '482915');
+  const wrongCode = code === '482915' ? '482916' : '482915';
+  await enterCode(page, wrongCode);
   await captureText(page, '1-sign-in/code-invalid', 'That code isn’t right');
+
+  for (let attemptCount = 1; attemptCount < MAX_CODE_ATTEMPTS; attemptCount += 1) {
+    await createApiClient().post('/auth/verify').send({ email: LONG_EMAIL, code: wrongCode });
+  }
+  await enterCode(page, code);
+  await captureText(page, '1-sign-in/code-locked', 'You can try again in');
+  await goBack(page);
+  await submitButton.tap();
+  await captureText(page, '1-sign-in/welcome-locked', 'You can try again in');
 });
 
 test('account loading', async ({ openApp }) => {

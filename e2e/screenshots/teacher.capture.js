@@ -126,9 +126,12 @@ test('teacher’s job in each status, with long names', async ({ openApp, setTim
     await openJob(page, job);
     await captureState(page, `3-teacher/job-${status}`);
   }
+  await openJob(page, jobs.open);
+  await captureOffline(page, '3-teacher/job-open');
   await openJob(page, jobs.applied);
   await captureSheet(page, '3-teacher/job-withdraw-application-sheet', 'Withdraw application');
   await openJob(page, jobs.booked);
+  await captureOffline(page, '3-teacher/job-booked');
   await captureFormSheet(
     page,
     '3-teacher/job-withdraw-booking-sheet',

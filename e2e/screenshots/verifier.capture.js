@@ -1,4 +1,4 @@
-import { getControl, getTab } from '../support/controls.js';
+import { getControl, getTab, getTextbox } from '../support/controls.js';
 import { test } from '../support/fixtures.js';
 import { createTeacher } from '../support/server.js';
 import { captureState } from './support/captureState.js';
@@ -60,8 +60,12 @@ test('verifier’s queues', async ({ openApp }) => {
   );
   await tapButton(page, 'History');
   await captureText(page, '6-verifier/history', 'Applied to join');
+  await captureOffline(page, '6-verifier/history');
   await goBack(page);
+  await getTextbox(page, 'Reference').fill('PV-20417');
   await goBack(page);
+  await captureText(page, '6-verifier/review-discard-sheet', 'Discard your changes?');
+  await tapButton(page, 'Discard changes');
 
   await captureQueryStates(page, '6-verifier/review', reviewPath, () =>
     tapButton(page, LONG_PERSON_NAME),
@@ -85,6 +89,7 @@ test('verifier’s queues', async ({ openApp }) => {
 
   await getTab(page, 'People').tap();
   await captureText(page, '6-verifier/people', 'Teachers and admins');
+  await captureOffline(page, '6-verifier/people');
   await page.getByRole('searchbox').fill('Hana Walker');
   await tapButton(page, 'Hana Walker');
   await captureText(page, '6-verifier/review-verified', 'Passed');
@@ -92,6 +97,7 @@ test('verifier’s queues', async ({ openApp }) => {
   await tapButton(page, 'Photo ID');
   await tapRadio(page, 'Fail Photo ID');
   await captureText(page, '6-verifier/review-fail-sheet', 'Fail and suspend');
+  await captureOffline(page, '6-verifier/review-fail-sheet');
 });
 
 test('verifier with an empty queue', async ({ openApp }) => {

@@ -23,7 +23,7 @@ const MIN_SCROLL_DISTANCE = 24;
 // Closing a session would remove its safe-area override.
 const cdpSessions = new WeakMap();
 
-async function emulateSafeArea(page) {
+export async function emulateSafeArea(page) {
   if (!cdpSessions.has(page)) cdpSessions.set(page, await page.context().newCDPSession(page));
   await cdpSessions
     .get(page)

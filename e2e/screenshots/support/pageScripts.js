@@ -62,3 +62,11 @@ export function measureSheetOffset() {
   const scroller = dialog?.parentElement.parentElement;
   return scroller ? Math.abs(scroller.getBoundingClientRect().bottom - window.innerHeight) : 0;
 }
+
+/** Keeps each later toast on screen, since capturing its variants outlasts its timeout. */
+export function disableToastTimeout() {
+  const TOAST_TIMEOUT_MS = 4000;
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs, ...args) =>
+    delayMs === TOAST_TIMEOUT_MS ? 0 : setTimeout(callback, delayMs, ...args);
+}

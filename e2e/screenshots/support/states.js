@@ -30,27 +30,41 @@ export async function openJob(page, job) {
 export const routeApi = (page, pathname, handleRoute) =>
   page.route((url) => url.origin === API_URL && url.pathname === pathname, handleRoute);
 
+export const failRequests = (page, pathname) =>
+  routeApi(page, pathname, (route) => route.fulfill(ERROR_RESPONSE));
+
 /** Captures the state that shows `text`. */
 export async function captureText(page, name, text) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureState(page, name);
 }
 
-/** Opens a sheet with the button that contains `buttonText`, captures it and closes it. */
-export async function captureSheet(page, name, buttonText) {
+async function openSheet(page, buttonText) {
   await tapButton(page, buttonText);
   await expect(getSheet(page)).toHaveCount(1);
+}
+
+/** Opens a sheet with the button that contains `buttonText`, captures it and closes it. */
+export async function captureLocalSheet(page, name, buttonText) {
+  await openSheet(page, buttonText);
   await captureState(page, name);
+  await closeSheet(page);
+}
+
+/** As `captureLocalSheet`, and again offline. */
+export async function captureSheet(page, name, buttonText) {
+  await openSheet(page, buttonText);
+  await captureState(page, name);
+  await captureOffline(page, name);
   await closeSheet(page);
 }
 
 /** As `captureSheet`, and again after submitting its empty form. */
 export async function captureFormSheet(page, name, buttonText, submitLabel) {
-  await tapButton(page, buttonText);
-  const submitButton = getButton(getSheet(page), submitLabel);
-  await expect(submitButton).toBeVisible();
+  await openSheet(page, buttonText);
   await captureState(page, name);
-  await captureInvalidForm(page, `${name}-invalid`, submitButton);
+  await captureOffline(page, name);
+  await captureInvalidForm(page, `${name}-invalid`, getButton(getSheet(page), submitLabel));
   await closeSheet(page);
 }
 
@@ -62,7 +76,7 @@ export async function captureInvalidForm(page, name, submitButton) {
 
 /** Captures the error that `submitButton` gives when its request to `pathname` fails. */
 export async function captureFailedSubmit(page, name, pathname, submitButton) {
-  await routeApi(page, pathname, (route) => route.fulfill(ERROR_RESPONSE));
+  await failRequests(page, pathname);
   await captureInvalidForm(page, name, submitButton);
   await page.unrouteAll();
 }
