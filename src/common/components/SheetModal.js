@@ -2,9 +2,9 @@ import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, useTheme } from '../../theme';
+import { useWindowTopInset } from '../hooks/useWindowTopInset';
 import { RegisterSheetContext, SheetHostHeightContext } from './SheetProvider';
 
 // The library's own background and handle are announced as sliders named "Bottom Sheet".
@@ -41,7 +41,8 @@ const Container = ({ children }) => (
 /** The base of `Sheet`: presented while mounted, and animated out after unmounting. */
 const SheetModal = ({ onClose, children }) => {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  // Constant across connectivity changes, since an open sheet can miss a change of `topInset`.
+  const topInset = useWindowTopInset();
   const hostHeight = useContext(SheetHostHeightContext);
   const modalRef = useRef(null);
   const navigation = useContext(NavigationContext);
@@ -86,9 +87,9 @@ const SheetModal = ({ onClose, children }) => {
       ref={modalRef}
       onDismiss={() => setIsDismissed(true)}
       stackBehavior="push"
-      topInset={insets.top}
+      topInset={topInset}
       // After a resize, the library ignores a move to position 0, so the sheet stops short of it.
-      maxDynamicContentSize={hostHeight - insets.top - spacing.xxl}
+      maxDynamicContentSize={hostHeight - topInset - spacing.xxl}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       accessible={false}

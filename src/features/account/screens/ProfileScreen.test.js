@@ -92,6 +92,14 @@ describe('ProfileScreen', () => {
     expect(screen.getByRole('switch', { name: 'Push' })).toBeDisabled();
   });
 
+  it('does not repeat the email under a name that is the same', async () => {
+    const email = 'kate@example.com';
+
+    await renderProfile(createVerifier({ email, displayName: email, phone: '+64211234567' }));
+
+    expect(screen.getAllByText(email)).toHaveLength(1);
+  });
+
   it('offers a verifier no channels', async () => {
     await renderProfile(createVerifier());
 

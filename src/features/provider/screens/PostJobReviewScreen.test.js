@@ -29,6 +29,14 @@ describe('PostJobReviewScreen', () => {
     expect(getRequests('post', invitationsUrl)).toHaveLength(1);
   });
 
+  it('says that the job is published', async () => {
+    await openReviewStep();
+
+    await pressButton('Publish job');
+
+    expect(await screen.findByText('Job published')).toBeOnTheScreen();
+  });
+
   it('leads back from the published job to Jobs', async () => {
     await openReviewStep();
     await pressButton('Publish job');
