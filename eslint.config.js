@@ -130,7 +130,8 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The default pre-pass parses every package that is imported, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
     },
   },
