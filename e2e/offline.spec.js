@@ -7,7 +7,7 @@ import { createAdmin, createTeacher, publishJob } from './support/server.js';
 import { waitUntilStored } from './support/storage.js';
 import { API_URL } from './support/webExport.js';
 
-const OFFLINE_BANNER_TEXT = /^Offline · saved at 6:1\d am$/;
+const OFFLINE_BANNER_TEXT = /^Offline · saved at 6:1\d\u00A0am$/;
 
 test('acceptance check 10: offline, cached jobs show under the banner and Apply is disabled', async ({
   openApp,
