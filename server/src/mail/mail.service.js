@@ -1,14 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { createTransport } from 'nodemailer';
+import { Piscina } from 'piscina';
 
 import { SETTINGS } from '../config/settings.js';
 import { renderHtml, renderText } from './layout.js';
 
-// Below the task timeout, so that a stalled send fails before its task is run again.
-const SMTP_TIMEOUT_MS = 10_000;
-
-// One for each worker that sends email, so that a message never waits behind another in the pool.
-const SMTP_CONNECTION_COUNT = 20;
+// Far above the number of task workers, so that a sign-in code never waits for a free slot.
+const MAX_CONCURRENT_SENDS = 1000;
 
 const MESSAGE_COMMANDS = ['RCPT TO', 'DATA'];
 
@@ -27,35 +24,30 @@ class MailError extends Error {
 @Dependencies(SETTINGS)
 export class MailService {
   constructor(settings) {
-    const options = {
-      url: settings.SMTP_URL,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
-      dnsTimeout: SMTP_TIMEOUT_MS,
-    };
     this.from = settings.MAIL_FROM;
     this.publicUrl = settings.PUBLIC_URL;
-    this.unpooledTransport = createTransport(options);
-    this.pooledTransport = createTransport({
-      ...options,
-      pool: true,
-      maxConnections: SMTP_CONNECTION_COUNT,
-      // The task queue retries, after checking that the message is still true.
-      maxRequeues: 0,
+    // MIME encoding and SMTP are half of a fan-out's CPU time, so they run off the API's event loop.
+    this.smtpThread = new Piscina({
+      filename: new URL('smtp.worker.js', import.meta.url).href,
+      workerData: { smtpUrl: settings.SMTP_URL },
+      minThreads: 1,
+      maxThreads: 1,
+      concurrentTasksPerWorker: MAX_CONCURRENT_SENDS,
+      // Atomics would pause the idle thread, which must still handle its sockets' events.
+      atomics: 'disabled',
     });
   }
 
   /** Sends on a connection of its own, for a caller who is waiting. */
   sendUnpooled(email) {
-    return this.#sendEmail(this.unpooledTransport, email);
+    return this.#sendEmail(email, { isPooled: false });
   }
 
   sendPooled(email) {
-    return this.#sendEmail(this.pooledTransport, email);
+    return this.#sendEmail(email, { isPooled: true });
   }
 
-  async #sendEmail(transport, { to, subject, content, headers }) {
+  async #sendEmail({ to, subject, content, headers }, { isPooled }) {
     const message = {
       from: this.from,
       to,
@@ -64,12 +56,13 @@ export class MailService {
       text: renderText(content),
       html: renderHtml(content, this.publicUrl),
     };
-    await transport.sendMail(message).catch((error) => {
-      throw new MailError(error);
-    });
+    const { failure } = await this.smtpThread.run({ message, isPooled });
+    if (failure) {
+      throw new MailError(failure);
+    }
   }
 
   onApplicationShutdown() {
-    this.pooledTransport.close();
+    return this.smtpThread.destroy();
   }
 }
