@@ -43,6 +43,12 @@ export const teacherProfiles = pgTable(
     index('teacher_profiles_travel_area_index')
       .using('gist', table.travelArea)
       .where(sql`is_verified`),
+    // Matching is always for one sector, so these halve the rows that it reads.
+    ...SECTORS.map((sector) =>
+      index(`teacher_profiles_${sector}_travel_area_index`)
+        .using('gist', table.travelArea)
+        .where(sql.raw(`is_verified and '${sector}' = any(sectors)`)),
+    ),
     index('teacher_profiles_photo_index')
       .on(table.photoId)
       .where(sql`photo_id is not null`),

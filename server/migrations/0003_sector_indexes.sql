@@ -1,0 +1,3 @@
+CREATE INDEX "teacher_profiles_ece_travel_area_index" ON "teacher_profiles" USING gist ("travel_area") WHERE is_verified and 'ece' = any(sectors);--> statement-breakpoint
+CREATE INDEX "teacher_profiles_primary_travel_area_index" ON "teacher_profiles" USING gist ("travel_area") WHERE is_verified and 'primary' = any(sectors);--> statement-breakpoint
+CREATE INDEX "teacher_profiles_secondary_travel_area_index" ON "teacher_profiles" USING gist ("travel_area") WHERE is_verified and 'secondary' = any(sectors);
