@@ -63,19 +63,17 @@ export class JobMatchingService {
     tasksService.registerHandler(Queue.ANNOUNCE_JOB, ({ jobId }) => this.announceJob(jobId));
   }
 
-  /** Stores the shortlist of a locked, open job, and queues the notification of every match. */
+  /** Stores the shortlist of a new job, and queues the notification of every match. */
+  createShortlist(job, organisation, shifts) {
+    return this.#storeShortlist(job.id, createCriteria(organisation, job, shifts), []);
+  }
+
+  /** Replaces the shortlist of a locked, open job, and queues the notification of new matches. */
   async rebuildShortlist(job) {
-    const { matches, matchCount } = await this.matchingRepository.findBestMatches(
-      await this.#getCriteria(job),
-      this.clock.getCurrentTime(),
-      {
-        limit: SHORTLIST_SIZE,
-        excludedIds: await this.shortlistRepository.listExcludedTeacherIds(job.id),
-      },
-    );
-    await this.shortlistRepository.replaceEntries(job.id, matches);
-    await this.jobsRepository.updateJob(job.id, { matchCount });
-    await this.tasksService.enqueueTask(Queue.ANNOUNCE_JOB, { jobId: job.id });
+    const criteria = await this.#getCriteria(job);
+    const excludedIds = await this.shortlistRepository.listExcludedTeacherIds(job.id);
+    await this.shortlistRepository.deleteEntries(job.id);
+    await this.#storeShortlist(job.id, criteria, excludedIds);
   }
 
   /** Lists those of `teacherIds` who are eligible now, best first. */
@@ -104,6 +102,17 @@ export class JobMatchingService {
       // Last, because it locks the job against invitations until the commit.
       await this.jobsRepository.incrementNotifiedCount(jobId, notifiedCount);
     });
+  }
+
+  async #storeShortlist(jobId, criteria, excludedIds) {
+    const { matches, matchCount } = await this.matchingRepository.findBestMatches(
+      criteria,
+      this.clock.getCurrentTime(),
+      { limit: SHORTLIST_SIZE, excludedIds },
+    );
+    await this.shortlistRepository.insertEntries(jobId, matches);
+    await this.jobsRepository.updateJob(jobId, { matchCount });
+    await this.tasksService.enqueueTask(Queue.ANNOUNCE_JOB, { jobId });
   }
 
   async #getCriteria(job) {

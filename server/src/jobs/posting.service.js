@@ -93,6 +93,6 @@ export class PostingService {
       throw createReusedIdError(values.id);
     }
     await this.shiftsRepository.insertShifts(job.id, shifts);
-    await this.jobMatchingService.rebuildShortlist(job);
+    await this.jobMatchingService.createShortlist(job, organisation, shifts);
   }
 }

@@ -7,8 +7,11 @@ import { applications, shortlistEntries, teacherPreferences } from '../database/
 const byRank = new Keyset('asc', [shortlistEntries.rank]);
 
 export class ShortlistRepository extends Repository {
-  async replaceEntries(jobId, matches) {
+  async deleteEntries(jobId) {
     await this.orm.delete(shortlistEntries).where(eq(shortlistEntries.jobId, jobId));
+  }
+
+  async insertEntries(jobId, matches) {
     if (matches.length > 0) {
       await this.orm
         .insert(shortlistEntries)
