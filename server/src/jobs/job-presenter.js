@@ -29,6 +29,39 @@ function listBookings(applicants, shifts) {
     .sort((left, right) => left.shifts[0].startsAt - right.shifts[0].startsAt);
 }
 
+function describeJob(row, shifts, now, { questionCount = 0, answeredCount = 0 } = {}) {
+  return {
+    ...row,
+    shifts,
+    workDates: [...new Set(shifts.map(({ workDate }) => workDate))],
+    openShifts: isJobOpen(row, now) ? shifts.filter(({ isOpen }) => isOpen) : [],
+    isActive: isJobActive(row, now),
+    answeredCount,
+    unansweredCount: questionCount - answeredCount,
+    teacherView: null,
+    adminView: null,
+  };
+}
+
+function addAdminView(job, applicants) {
+  const confirmable = applicants.filter(
+    ({ state }) => job.isActive && CONFIRMABLE_APPLICATION_STATES.includes(state),
+  );
+  return {
+    ...job,
+    adminView: {
+      invitedCount: applicants.filter(({ state }) => state === 'invited').length,
+      applicantCount: confirmable.length,
+      notifiedCount: job.notifiedCount,
+      nextApplicant: confirmable[0] ?? null,
+      bookings: listBookings(applicants, job.shifts),
+      openedAt: job.openedAt,
+      filledAt: job.filledAt,
+      canComplete: ACTIVE_JOB_STATES.includes(job.state) && !job.isActive,
+    },
+  };
+}
+
 /** Turns rows of jobs into Job responses, with a fixed number of queries for any number of rows. */
 @Injectable()
 @Dependencies(JobViewsRepository, ShiftsRepository, MatchingRepository, TeachersRepository)
@@ -44,24 +77,18 @@ export class JobPresenter {
     const jobIds = rows.map(({ id }) => id);
     const allShifts = await this.shiftsRepository.listShifts(jobIds, now);
     const questionCounts = await this.viewsRepository.countQuestions(jobIds);
-    const jobs = rows.map((job) => {
-      const shifts = filterByJob(allShifts, job);
-      const { questionCount = 0, answeredCount = 0 } = filterByJob(questionCounts, job)[0] ?? {};
-      return {
-        ...job,
-        shifts,
-        workDates: [...new Set(shifts.map(({ workDate }) => workDate))],
-        openShifts: isJobOpen(job, now) ? shifts.filter(({ isOpen }) => isOpen) : [],
-        isActive: isJobActive(job, now),
-        answeredCount,
-        unansweredCount: questionCount - answeredCount,
-        teacherView: null,
-        adminView: null,
-      };
-    });
+    const jobs = rows.map((row) =>
+      describeJob(row, filterByJob(allShifts, row), now, filterByJob(questionCounts, row)[0]),
+    );
     return account.role === 'teacher'
       ? this.#addTeacherViews(jobs, jobIds, account.id, now)
       : this.#addAdminViews(jobs, jobIds, account.organisationId, now);
+  }
+
+  /** Presents a job to the admin who has just inserted it, when it has no questions or applications. */
+  async presentNewJob(row, now) {
+    const shifts = await this.shiftsRepository.listShifts([row.id], now);
+    return addAdminView(describeJob(row, shifts, now), []);
   }
 
   async #addTeacherViews(jobs, jobIds, teacherId, now) {
@@ -99,24 +126,6 @@ export class JobPresenter {
       organisationId,
       now,
     );
-    return jobs.map((job) => {
-      const applicants = filterByJob(allApplicants, job);
-      const confirmable = applicants.filter(
-        ({ state }) => job.isActive && CONFIRMABLE_APPLICATION_STATES.includes(state),
-      );
-      return {
-        ...job,
-        adminView: {
-          invitedCount: applicants.filter(({ state }) => state === 'invited').length,
-          applicantCount: confirmable.length,
-          notifiedCount: job.notifiedCount,
-          nextApplicant: confirmable[0] ?? null,
-          bookings: listBookings(applicants, job.shifts),
-          openedAt: job.openedAt,
-          filledAt: job.filledAt,
-          canComplete: ACTIVE_JOB_STATES.includes(job.state) && !job.isActive,
-        },
-      };
-    });
+    return jobs.map((job) => addAdminView(job, filterByJob(allApplicants, job)));
   }
 }

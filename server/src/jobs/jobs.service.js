@@ -35,6 +35,10 @@ export class JobsService {
     return job;
   }
 
+  presentNewJob(row, organisation) {
+    return this.jobPresenter.presentNewJob({ ...row, organisation }, this.clock.getCurrentTime());
+  }
+
   async listJobsById(account, jobIds) {
     const rows = await this.listReadableRows(account, jobIds);
     return this.jobPresenter.presentJobs(account, rows, this.clock.getCurrentTime());

@@ -58,8 +58,9 @@ export class PostingService {
       const requestHash = computeHash(JSON.stringify([organisation.id, request]));
       const existingJob = await this.jobsRepository.findJob(request.id);
       if (!existingJob) {
-        await this.#createJob({ ...request, requestHash, createdBy: account.id }, organisation);
-      } else if (existingJob.requestHash !== requestHash) {
+        return this.#createJob({ ...request, requestHash, createdBy: account.id }, organisation);
+      }
+      if (existingJob.requestHash !== requestHash) {
         throw createReusedIdError(request.id);
       }
       return this.jobsService.getJob(account, request.id);
@@ -94,5 +95,6 @@ export class PostingService {
     }
     await this.shiftsRepository.insertShifts(job.id, shifts);
     await this.jobMatchingService.createShortlist(job, organisation, shifts);
+    return this.jobsService.presentNewJob(job, organisation);
   }
 }

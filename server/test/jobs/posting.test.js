@@ -22,6 +22,14 @@ describe('publishing a job', () => {
     expect(body).toMatchObject({ ...request, state: 'open', autoConfirm: false });
   });
 
+  it('returns the same body as reading the job', async () => {
+    const admin = await createAdmin();
+
+    const job = await publishJob(admin, { endDate: '2027-02-09' });
+
+    expect(job).toEqual(await getJob(admin, job));
+  });
+
   it.each([
     [201, 1000],
     [422, 1001],
