@@ -14,6 +14,8 @@ export default defineConfig({
     env: { TZ: 'America/Los_Angeles' },
     // Loading Nest takes seconds, so a worker loads it once. Each file still has its own database.
     isolate: false,
+    // Each server opens up to 24 connections, and PostgreSQL's default limit is 100.
+    maxWorkers: 3,
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -25,10 +25,10 @@ const TABLE_NAMES =
 /** The application on its own database, file store and SMTP catcher. Its workers are not started. */
 class TestServer {
   clock = new FakeClock(START_TIME);
-  mailCatcher = new MailCatcher();
   logLines = [];
 
   async start(templateUrl, { PushGateway = FakePushGateway, configureApp } = {}) {
+    this.mailCatcher = new MailCatcher();
     await this.mailCatcher.start();
     this.settings = parseSettings({
       ...readDevelopmentEnvironment(),
@@ -45,11 +45,17 @@ class TestServer {
     this.url = await this.app.getUrl();
     this.orm = this.app.get(Database).orm;
     this.pushGateway = this.app.get(PUSH_GATEWAY);
+    // Test files in one worker share this object, so the last one's state is still in it.
+    this.#resetFakes();
   }
 
   async reset() {
     await this.orm.execute(TABLE_NAMES.map((name) => `delete from ${name};`).join(''));
     await this.#deleteStoredFiles();
+    this.#resetFakes();
+  }
+
+  #resetFakes() {
     this.clock.setTime(START_TIME);
     this.mailCatcher.messages = [];
     this.mailCatcher.refusals.clear();
