@@ -35,7 +35,7 @@ test('teacher with work', async ({ openApp }) => {
   await captureText(page, '3-teacher/jobs', 'Available today');
   await captureOffline(page, '3-teacher/jobs');
   await tapButton(page, 'Invited');
-  await captureText(page, '3-teacher/job-invited', 'Is lunch provided?');
+  await captureText(page, '3-teacher/job-invited', 'Is there parking?');
   await captureOffline(page, '3-teacher/job-invited');
   await captureSheet(page, '3-teacher/job-decline-sheet', 'Decline');
   await captureFormSheet(page, '3-teacher/job-ask-sheet', 'Ask a question', 'Send question');

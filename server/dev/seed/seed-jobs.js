@@ -75,6 +75,11 @@ const JOBS = [
     ageGroup: '3–5 years',
     dailyEnd: '14:30',
     hourlyRateCents: 3400,
+    notes: 'We walk to the park after morning tea, so wear good shoes.',
+    invited: ['Mere Paki'],
+    questions: [
+      { asker: 'Mere Paki', text: 'Is there parking?', answer: 'Yes, behind the church hall.' },
+    ],
   },
   {
     admin: 'Sela Taufa',
@@ -102,7 +107,7 @@ const JOBS = [
     qualifiedRequired: true,
     hourlyRateCents: 3600,
     notes: 'Park on the street and come to the side gate. Bring a sun hat.',
-    invited: ['Mere Paki', 'Anna Liu'],
+    invited: ['Sione Fonua', 'Anna Liu'],
     questions: [
       {
         asker: 'Anna Liu',
